@@ -11,10 +11,16 @@ const ES_MODULE_PACKAGES = [
 
 module.exports = {
   preset: '@react-native/jest-preset',
-  setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '@shopify/flash-list/jestSetup',
+  ],
+  setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.js'],
   testMatch: ['<rootDir>/__tests__/**/*.test.js'],
   // The first test of a file that renders the app also transforms React Native.
-  testTimeout: 120000,
+  testTimeout: 60000,
   transform: {'^.+\\.mjs$': 'babel-jest'},
-  transformIgnorePatterns: [`node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`],
+  transformIgnorePatterns: [
+    `node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`,
+  ],
 };

@@ -1,0 +1,98 @@
+import {buildLookupTable} from '../utils/lookup_table';
+import {BRANCHES, STEMS} from './cycle';
+
+// prettier-ignore
+export const RELATION_PAIRS = {
+  stemCombination: ['甲己', '乙庚', '丙辛', '丁壬', '戊癸'],
+  branchCombination: ['子丑', '寅亥', '卯戌', '辰酉', '巳申', '午未'],
+  halfTrine: ['申子', '子辰', '亥卯', '卯未', '寅午', '午戌', '巳酉', '酉丑'],
+  clash: ['子午', '丑未', '寅申', '卯酉', '辰戌', '巳亥'],
+  punishment: ['寅巳', '巳申', '申寅', '丑戌', '戌未', '未丑', '子卯', '辰辰', '午午', '酉酉', '亥亥'],
+  harm: ['子未', '丑午', '寅巳', '卯辰', '申亥', '酉戌'],
+};
+
+export const RELATION_TYPES = Object.keys(RELATION_PAIRS);
+
+function findRelationTypes(first, second) {
+  return RELATION_TYPES.filter(
+    type =>
+      RELATION_PAIRS[type].includes(first + second) ||
+      RELATION_PAIRS[type].includes(second + first),
+  );
+}
+
+const RELATION_TABLE = {
+  ...buildLookupTable(STEMS, STEMS, findRelationTypes),
+  ...buildLookupTable(BRANCHES, BRANCHES, findRelationTypes),
+};
+
+/** Returns the relation types between `first` and `second`: two stems or two branches. */
+export function getRelationTypes(first, second) {
+  return RELATION_TABLE[first][second];
+}
+
+function appendRelations(
+  relations,
+  firstPosition,
+  firstCharacter,
+  secondPosition,
+  secondCharacter,
+) {
+  for (const type of getRelationTypes(firstCharacter, secondCharacter)) {
+    relations.push({
+      type,
+      positions: [firstPosition, secondPosition],
+      characters: [firstCharacter, secondCharacter],
+    });
+  }
+}
+
+function appendPillarRelations(relations, first, second) {
+  appendRelations(
+    relations,
+    first.position,
+    first.stem,
+    second.position,
+    second.stem,
+  );
+  appendRelations(
+    relations,
+    first.position,
+    first.branch,
+    second.position,
+    second.branch,
+  );
+}
+
+/**
+ * Returns the relations among `pillars`, an array of `{position, stem, branch}`. Each relation is
+ * `{type, positions, characters}`, with both pairs in the order of `pillars`.
+ */
+export function findRelationsWithin(pillars) {
+  const relations = [];
+  for (let firstIndex = 0; firstIndex < pillars.length; firstIndex++) {
+    for (
+      let secondIndex = firstIndex + 1;
+      secondIndex < pillars.length;
+      secondIndex++
+    ) {
+      appendPillarRelations(
+        relations,
+        pillars[firstIndex],
+        pillars[secondIndex],
+      );
+    }
+  }
+  return relations;
+}
+
+/** Returns the relations of each of `firstPillars` to each of `secondPillars`. */
+export function findRelationsBetween(firstPillars, secondPillars) {
+  const relations = [];
+  for (const first of firstPillars) {
+    for (const second of secondPillars) {
+      appendPillarRelations(relations, first, second);
+    }
+  }
+  return relations;
+}

@@ -1,0 +1,21 @@
+import {getYear} from './dates';
+
+/** Japanese eras, newest first. */
+export const ERAS = [
+  {name: '令和', initial: 'R', firstDate: '2019-05-01'},
+  {name: '平成', initial: 'H', firstDate: '1989-01-08'},
+  {name: '昭和', initial: 'S', firstDate: '1926-12-25'},
+  {name: '大正', initial: 'T', firstDate: '1912-07-30'},
+  {name: '明治', initial: 'M', firstDate: '1868-10-23'},
+];
+
+export function findEra(date) {
+  return ERAS.find(era => date >= era.firstDate);
+}
+
+/** Returns the era year of `date`, such as 昭和63年 or 令和元年. */
+export function formatEraYear(date) {
+  const era = findEra(date);
+  const eraYear = getYear(date) - getYear(era.firstDate) + 1;
+  return `${era.name}${eraYear === 1 ? '元' : eraYear}年`;
+}
