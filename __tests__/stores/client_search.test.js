@@ -1,0 +1,70 @@
+import {
+  buildClient,
+  buildHistoryEntry,
+  buildId,
+  buildNote,
+  buildPartner,
+} from '../support/builders';
+import {launchStore} from '../support/store';
+
+const records = {
+  client: [
+    buildClient(),
+    buildPartner(),
+    buildClient({
+      id: buildId(3),
+      familyName: '渡邊',
+      givenName: '和子',
+      familyNameKana: null,
+    }),
+  ],
+  note: [buildNote({body: 'カフェを開きたい。Zoom希望。'})],
+  historyEntry: [
+    buildHistoryEntry({clientId: buildId(2), summary: '転職の時期'}),
+  ],
+};
+
+function searchFamilyNames({clientSearch}, query) {
+  clientSearch.setQuery(query);
+  return clientSearch.results.map(({client}) => client.familyName);
+}
+
+it.each([
+  ['渡辺', ['渡邊']],
+  ['高橋', ['髙橋']],
+  ['澤田\u3000惠美', ['沢田']],
+  ['ﾀｶﾊｼ', ['髙橋']],
+  ['かふぇ', ['沢田']],
+  ['ＺＯＯＭ', ['沢田']],
+  ['転職', ['髙橋']],
+  ['.*', []],
+  ['null', []],
+])('finds for %s the clients %j', async (query, expected) => {
+  const {store} = await launchStore({records});
+
+  expect(searchFamilyNames(store, query)).toEqual(expected);
+});
+
+it.each([
+  ['留学', ['沢田']],
+  ['カフェ', []],
+])(
+  'after a note is rewritten finds for %s the clients %j',
+  async (query, expected) => {
+    const {store} = await launchStore({records});
+    const {journal} = await store.openWorkspace(buildId(1));
+
+    await journal.updateNote(buildId(101), '留学したい。');
+
+    expect(searchFamilyNames(store, query)).toEqual(expected);
+  },
+);
+
+it('reports an index that could not be built', async () => {
+  const {store, services} = await launchStore({records});
+  services.storage.fault = 'unreadable';
+
+  await store.searchIndex.build();
+
+  expect(store.searchIndex.status).toBe('failed');
+});

@@ -1,0 +1,60 @@
+import {createSeededRandom, createSeededUuid} from '../../dev/samples/random';
+import FaultyStorage from '../../dev/services/FaultyStorage';
+import MemoryStorage from '../../dev/services/MemoryStorage';
+import Database from '../../src/storage/Database';
+
+function createAppLifecycle() {
+  const listeners = new Set();
+  return {
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    setForeground(isForeground) {
+      listeners.forEach(listener => listener(isForeground));
+    },
+  };
+}
+
+/** Returns in-memory services. The device is English, and the user confirms every dialog. */
+export function createTestServices(overrides) {
+  const uuidRandom = createSeededRandom(2);
+  return {
+    appLifecycle: createAppLifecycle(),
+    appVersion: '1.0.0',
+    clock: {now: () => Date.now()},
+    createUuid: () => createSeededUuid(uuidRandom),
+    dialog: {requestConfirmation: jest.fn(async () => true)},
+    getDeviceLocale: () => 'en-GB',
+    initialWindowMetrics: {
+      frame: {x: 0, y: 0, width: 390, height: 844},
+      insets: {top: 47, right: 0, bottom: 34, left: 0},
+    },
+    random: createSeededRandom(1),
+    storage: new FaultyStorage(new MemoryStorage()),
+    toast: {showMessage: jest.fn()},
+    ...overrides,
+  };
+}
+
+/** Stores `recordsByType`, such as `{client: [buildClient()]}`, before a launch. */
+export async function storeRecords(storage, recordsByType) {
+  const database = new Database(storage);
+  await database.open();
+  await database.writeRecords(
+    Object.entries(recordsByType).flatMap(([type, records]) =>
+      records.map(record => ({type, record})),
+    ),
+  );
+}
+
+/** Returns the stored `[key, value]` pairs of the record `type`. */
+export function listStoredPairs(storage, type) {
+  return Array.from(storage.backend.values).filter(
+    ([key]) => key.split('/')[1] === type,
+  );
+}
+
+export function listStoredRecords(storage, type) {
+  return listStoredPairs(storage, type).map(([, value]) => JSON.parse(value));
+}

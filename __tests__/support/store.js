@@ -1,0 +1,28 @@
+import {createRootStore} from '../../src/stores/Root';
+import {createTestServices, storeRecords} from './services';
+
+/** Lets pending promises settle and the fake clock advance by `durationMs`. */
+export function advanceTime(durationMs = 10) {
+  return jest.advanceTimersByTimeAsync(durationMs);
+}
+
+/** Stores `records` by type, launches a root store on `services`, and waits for its background work. */
+export async function launchStore({
+  records = {},
+  services = createTestServices(),
+} = {}) {
+  if (Object.keys(records).length > 0) {
+    await storeRecords(services.storage, records);
+  }
+  const store = createRootStore(services);
+  store.launch();
+  await advanceTime();
+  return {store, services};
+}
+
+/** Simulates a force quit, which runs no pending timer, and a new launch. */
+export async function relaunchStore(services) {
+  jest.clearAllTimers();
+  const {store} = await launchStore({services});
+  return store;
+}

@@ -1,0 +1,50 @@
+export default {
+  noteOfDate: 'Note of {{date}}',
+  editorLabel: "Today's note",
+  placeholder: 'Write what you notice. It saves automatically.',
+  status: {
+    saving: 'Saving',
+    saved: 'Saved',
+    failed: 'Not saved',
+    tooLong: 'Not saved',
+  },
+  tooLong_one:
+    'A note holds {{maxLength}} characters. Remove {{count}} character to save it.',
+  tooLong_other:
+    'A note holds {{maxLength}} characters. Remove {{count}} characters to save it.',
+  leaveTooLong: 'The note is too long, so your latest changes are not saved.',
+  recordReading: 'Record reading',
+  editReading: 'Edit reading',
+  editNote: 'Edit note',
+  history: 'History',
+  search: 'Search notes and readings',
+  closeSearch: 'Close search',
+  newestFirst: 'Newest first',
+  oldestFirst: 'Oldest first',
+  type: {note: 'Note', historyEntry: 'Reading'},
+  empty: {
+    title: 'No history yet',
+    message: 'Recorded readings and notes from earlier days appear here.',
+  },
+  partner: 'With {{name}}',
+  deletedPartner: 'With a deleted client',
+  deletedClient: 'Deleted client',
+  noSummary: 'No summary',
+  noOtherClients: 'No other clients',
+  fields: {date: 'Date', partner: 'Partner (optional)', summary: 'Summary'},
+  choosePartner: 'Choose a partner',
+  summaryPlaceholder: 'What was asked, and what you advised',
+  deletion: {
+    message: 'This cannot be undone.',
+    note: {
+      action: 'Delete note',
+      title: 'Delete this note?',
+      done: 'Note deleted',
+    },
+    historyEntry: {
+      action: 'Delete reading',
+      title: 'Delete this reading?',
+      done: 'Reading deleted',
+    },
+  },
+};

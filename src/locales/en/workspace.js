@@ -1,0 +1,4 @@
+export default {
+  menu: 'Menu',
+  tabs: {board: 'Chart board', notes: 'Notes'},
+};

@@ -1,0 +1,48 @@
+export default {
+  noteOfDate: '{{date}}のメモ',
+  editorLabel: '今日のメモ',
+  placeholder: '気づいたことを書いてください。自動で保存されます。',
+  status: {
+    saving: '保存中',
+    saved: '保存済み',
+    failed: '未保存',
+    tooLong: '未保存',
+  },
+  tooLong:
+    'メモは{{maxLength}}文字までです。あと{{count}}文字減らすと保存されます。',
+  leaveTooLong: 'メモが長すぎるため、最後の変更は保存されていません。',
+  recordReading: '鑑定を記録',
+  editReading: '鑑定の記録を編集',
+  editNote: 'メモを編集',
+  history: '履歴',
+  search: 'メモと鑑定を検索',
+  closeSearch: '検索を閉じる',
+  newestFirst: '新しい順',
+  oldestFirst: '古い順',
+  type: {note: 'メモ', historyEntry: '鑑定'},
+  empty: {
+    title: 'まだ履歴がありません',
+    message: '記録した鑑定と、前日までのメモがここに並びます。',
+  },
+  partner: 'お相手：{{name}}さん',
+  deletedPartner: 'お相手：削除された顧客',
+  deletedClient: '削除された顧客',
+  noSummary: '内容の記入なし',
+  noOtherClients: 'ほかの顧客がいません',
+  fields: {date: '鑑定日', partner: 'お相手（任意）', summary: '鑑定の内容'},
+  choosePartner: 'お相手を選ぶ',
+  summaryPlaceholder: '相談の内容や、お伝えしたこと',
+  deletion: {
+    message: '元には戻せません。',
+    note: {
+      action: 'メモを削除',
+      title: 'このメモを削除しますか？',
+      done: 'メモを削除しました',
+    },
+    historyEntry: {
+      action: '鑑定の記録を削除',
+      title: 'この鑑定の記録を削除しますか？',
+      done: '鑑定の記録を削除しました',
+    },
+  },
+};

@@ -1,0 +1,4 @@
+export default {
+  menu: 'メニュー',
+  tabs: {board: '命式', notes: 'メモ'},
+};

@@ -1,0 +1,184 @@
+import {chunk} from 'es-toolkit/array/chunk';
+import {union} from 'es-toolkit/array/union';
+import {noop} from 'es-toolkit/function/noop';
+import {limitAsync} from 'es-toolkit/promise/limitAsync';
+import {forEachInBatches} from '../utils/batches';
+import AutosaveBuffer from './AutosaveBuffer';
+import {HEADER_KEY, parseHeader} from './header';
+import IndexedStorage from './IndexedStorage';
+import {buildCollectionPath, buildRecordKey} from './keys';
+import {CLIENT_SCOPED_TYPES} from './record_types';
+import RecordDecoder, {TOMBSTONE} from './RecordDecoder';
+
+// Sized so that one batch of background work takes less than a frame.
+const SCAN_CLIENTS_PER_BATCH = 50;
+const SCAN_KEYS_PER_READ = 250;
+const SCAN_CHARACTERS_PER_BATCH = 16000;
+
+/**
+ * Reads and writes typed records, one key each. Every storage call goes through one queue, so
+ * calls take effect in the order they were made. `type` is a key of RECORD_TYPES, and an
+ * `identity` is a record or just its id field and `clientId`.
+ */
+export default class Database {
+  constructor(storage) {
+    this.storage = new IndexedStorage(storage);
+    this.enqueue = limitAsync(task => task(), 1);
+    this.autosaveBuffer = new AutosaveBuffer();
+    this.decoder = new RecordDecoder();
+    this.generation = null;
+  }
+
+  get unreadableCount() {
+    return this.decoder.unreadableValues.size;
+  }
+
+  get hasFailedAutosaves() {
+    return this.autosaveBuffer.hasFailures;
+  }
+
+  open() {
+    return this.enqueue(async () => {
+      await this.storage.open();
+      const [[, headerValue]] = await this.storage.readPairs([HEADER_KEY]);
+      this.generation = parseHeader(headerValue).generation;
+    });
+  }
+
+  /** Resolves to the record, or to null when it is absent or unreadable. */
+  async readRecord(type, identity = {}) {
+    const [[key, value]] = await this.enqueue(() =>
+      this.readLatestPairs([this.buildKey(type, identity)]),
+    );
+    return this.decoder.decodeRecord(type, key, value);
+  }
+
+  /** Resolves to the readable records of `type`; for a client-scoped type, those of `clientId`. */
+  async readRecords(type, clientId) {
+    const pairs = await this.enqueue(() =>
+      this.readLatestPairs(this.listKeys(type, clientId)),
+    );
+    return pairs
+      .map(([key, value]) => this.decoder.decodeRecord(type, key, value))
+      .filter(Boolean);
+  }
+
+  /** Passes each record of a client-scoped `type` of `clientIds` to `visit`, in short batches. */
+  async scanRecords(type, clientIds, visit) {
+    const visitPair = ([key, value]) => {
+      const record = this.decoder.decodeRecord(type, key, value);
+      if (record) {
+        visit(record);
+      }
+    };
+    for (const clientIdBatch of chunk(clientIds, SCAN_CLIENTS_PER_BATCH)) {
+      const keys = clientIdBatch.flatMap(clientId =>
+        this.listKeys(type, clientId),
+      );
+      for (const keyBatch of chunk(keys, SCAN_KEYS_PER_READ)) {
+        const pairs = await this.enqueue(() => this.readLatestPairs(keyBatch));
+        await forEachInBatches(pairs, visitPair, {
+          costPerBatch: SCAN_CHARACTERS_PER_BATCH,
+          getCost: ([, value]) => value?.length ?? 0,
+        });
+      }
+    }
+  }
+
+  /**
+   * Writes `entries`, each `{type, record}`, and rejects on failure. Up to 500 are atomic. An
+   * entry with `isRemoval` removes its record in the same transaction.
+   */
+  writeRecords(entries) {
+    const pairs = entries.map(({type, record, isRemoval}) => [
+      this.buildKey(type, record),
+      isRemoval ? TOMBSTONE : JSON.stringify(record),
+    ]);
+    return this.enqueue(async () => {
+      await this.storage.writePairs(this.decoder.addUnreadableCopies(pairs));
+      this.autosaveBuffer.discardChanges(key =>
+        pairs.some(([writtenKey]) => writtenKey === key),
+      );
+      const tombstoneKeys = pairs
+        .filter(([, value]) => value === TOMBSTONE)
+        .map(([key]) => key);
+      await this.removeKeys(tombstoneKeys).catch(noop);
+    });
+  }
+
+  /** Removes one record, and rejects on failure. */
+  removeRecord(type, identity) {
+    const key = this.buildKey(type, identity);
+    return this.enqueue(() => this.removeKeys([key]));
+  }
+
+  /** Removes a client and then its records. It rejects only when the client is still stored. */
+  removeClient(clientId) {
+    return this.enqueue(async () => {
+      await this.removeKeys([this.buildKey('client', {id: clientId})]);
+      const orphanKeys = CLIENT_SCOPED_TYPES.flatMap(type =>
+        this.listKeys(type, clientId),
+      );
+      this.autosaveBuffer.discardChanges(key => orphanKeys.includes(key));
+      // Orphans are never read, and the next sweep removes those that remain.
+      await this.removeKeys(orphanKeys).catch(noop);
+    });
+  }
+
+  /** Writes `record` without rejecting. Until that succeeds it is kept, and reads return it. */
+  autosaveRecord(type, record) {
+    this.autosaveBuffer.addChange({
+      key: this.buildKey(type, record),
+      value: JSON.stringify(record),
+    });
+    return this.flushAutosaves();
+  }
+
+  /** Removes a record with the guarantees of autosaveRecord. */
+  autosaveRemoval(type, identity) {
+    this.autosaveBuffer.addChange({
+      key: this.buildKey(type, identity),
+      value: null,
+    });
+    return this.flushAutosaves();
+  }
+
+  flushAutosaves() {
+    const writeChange = ({key, value}) =>
+      value === null
+        ? this.storage.removeKeys([key])
+        : this.storage.writePairs(
+            this.decoder.addUnreadableCopies([[key, value]]),
+          );
+    return this.enqueue(() => this.autosaveBuffer.flushChanges(writeChange));
+  }
+
+  /** Returns 'saved', 'saving' or 'failed' for the last autosave of a record. */
+  getSaveState(type, identity) {
+    return this.autosaveBuffer.getSaveState(this.buildKey(type, identity));
+  }
+
+  buildKey(type, identity) {
+    return buildRecordKey(this.generation, type, identity);
+  }
+
+  /** Lists the stored and the unsaved keys of a collection. */
+  listKeys(type, clientId) {
+    const collectionPath = buildCollectionPath(this.generation, type, clientId);
+    const storedKeys = this.storage.listKeys(collectionPath);
+    const unsavedKeys = this.autosaveBuffer.listKeys(`${collectionPath}/`);
+    return unsavedKeys.length === 0
+      ? storedKeys
+      : union(storedKeys, unsavedKeys);
+  }
+
+  async readLatestPairs(keys) {
+    return this.autosaveBuffer.applyChanges(await this.storage.readPairs(keys));
+  }
+
+  async removeKeys(keys) {
+    await this.storage.removeKeys(keys);
+    this.autosaveBuffer.discardChanges(key => keys.includes(key));
+    this.decoder.untrackKeys(keys);
+  }
+}

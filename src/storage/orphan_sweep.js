@@ -1,0 +1,46 @@
+import {noop} from 'es-toolkit/function/noop';
+import {forEachInBatches} from '../utils/batches';
+import {DEVICE_PREFIX, buildCollectionPath, parseCollectionPath} from './keys';
+
+const COLLECTIONS_PER_BATCH = 1000;
+
+/** A client whose record is unreadable still has its key, so its notes are not orphans. */
+function createOrphanPredicate({generation, storage}) {
+  const clientIds = new Set(
+    storage.listIds(buildCollectionPath(generation, 'client')),
+  );
+  return collectionPath => {
+    const {prefix, clientId} = parseCollectionPath(collectionPath);
+    if (prefix === String(generation)) {
+      return clientId !== undefined && !clientIds.has(clientId);
+    }
+    return prefix !== DEVICE_PREFIX;
+  };
+}
+
+/**
+ * Removes from `database` the records of deleted clients and of other generations. They are
+ * never read, so a failure is harmless and the promise does not reject.
+ */
+export async function sweepOrphans(database) {
+  const {storage} = database;
+  const isOrphan = createOrphanPredicate(database);
+  const candidatePaths = [];
+  await forEachInBatches(
+    storage.listCollectionPaths(),
+    path => {
+      if (isOrphan(path)) {
+        candidatePaths.push(path);
+      }
+    },
+    {costPerBatch: COLLECTIONS_PER_BATCH},
+  );
+  const removeOrphans = () => {
+    // Checked again inside the queue, where no write can intervene.
+    const orphanPaths = candidatePaths.filter(createOrphanPredicate(database));
+    return database.removeKeys(
+      orphanPaths.flatMap(path => storage.listKeys(path)),
+    );
+  };
+  await database.enqueue(removeOrphans).catch(noop);
+}

@@ -1,0 +1,26 @@
+import {addDisposer, getEnv, types} from 'mobx-state-tree';
+import {MS_PER_MINUTE} from '../utils/dates';
+import {toDeviceDate} from '../utils/device_date';
+
+/** The observable clock. It advances at the start of each minute, and so at midnight. */
+const Calendar = types
+  .model('Calendar')
+  .volatile(() => ({now: 0, today: '', timerId: null}))
+  .actions(self => ({
+    afterCreate() {
+      self.readClock();
+      addDisposer(self, () => clearTimeout(self.timerId));
+    },
+
+    readClock() {
+      self.now = getEnv(self).clock.now();
+      self.today = toDeviceDate(self.now);
+      clearTimeout(self.timerId);
+      self.timerId = setTimeout(
+        self.readClock,
+        MS_PER_MINUTE - (self.now % MS_PER_MINUTE),
+      );
+    },
+  }));
+
+export default Calendar;

@@ -1,0 +1,101 @@
+import {observable} from 'mobx';
+import {flow, getEnv, getRoot, types} from 'mobx-state-tree';
+import * as v from 'valibot';
+import {ClientSchema} from '../storage/schemas/client';
+import {sortClients} from '../utils/client_order';
+import {foldText} from '../utils/text_folding';
+import {createExclusiveFlow} from './exclusive_flow';
+import {createTimestamp} from './timestamp';
+
+/** The reading precedes the given name too, so that さわだ恵美 matches. */
+function foldNames({familyName, familyNameKana, givenName}) {
+  return foldText(
+    `${familyName}${givenName}\0${familyNameKana ?? ''}${givenName}`,
+  );
+}
+
+/** All client records. They are immutable plain objects: a tree node each is 20 times slower. */
+const Clients = types
+  .model('Clients')
+  .volatile(() => ({
+    recordsById: observable.map(undefined, {deep: false}),
+    foldedNamesById: new Map(),
+  }))
+  .views(self => ({
+    get count() {
+      return self.recordsById.size;
+    },
+
+    get all() {
+      return Array.from(self.recordsById.values());
+    },
+
+    get sorted() {
+      return sortClients(self.all, getRoot(self).preferences.clientSortOrder);
+    },
+
+    getClient(clientId) {
+      return self.recordsById.get(clientId);
+    },
+
+    matchesName(clientId, foldedQuery) {
+      return self.foldedNamesById.get(clientId).includes(foldedQuery);
+    },
+  }))
+  .actions(self => {
+    const {database, createUuid} = getEnv(self);
+
+    function setRecord(client) {
+      self.foldedNamesById.set(client.id, foldNames(client));
+      self.recordsById.set(client.id, client);
+    }
+
+    return {
+      load: flow(function* () {
+        const clients = yield database.readRecords('client');
+        self.recordsById.clear();
+        self.foldedNamesById.clear();
+        clients.forEach(setRecord);
+      }),
+
+      /**
+       * Writes `client` and `otherEntries` in one transaction, and shows the client only then.
+       * Call it from an exclusive flow.
+       */
+      writeClient: flow(function* (client, otherEntries = []) {
+        const record = v.parse(
+          ClientSchema,
+          {...client, updatedAt: createTimestamp(self)},
+          {message: 'client must match ClientSchema'},
+        );
+        yield database.writeRecords([
+          {type: 'client', record},
+          ...otherEntries,
+        ]);
+        setRecord(record);
+        return record;
+      }),
+
+      addClient: createExclusiveFlow(self, function* (fields) {
+        return yield self.writeClient({
+          ...fields,
+          id: createUuid(),
+          createdAt: createTimestamp(self),
+        });
+      }),
+
+      updateClient: createExclusiveFlow(self, function* (clientId, fields) {
+        return yield self.writeClient({...self.getClient(clientId), ...fields});
+      }),
+
+      deleteClient: createExclusiveFlow(self, function* (clientId) {
+        yield database.removeClient(clientId);
+        self.recordsById.delete(clientId);
+        self.foldedNamesById.delete(clientId);
+        getRoot(self).searchIndex.removeClient(clientId);
+        getRoot(self).workspaces.get(clientId)?.unload();
+      }),
+    };
+  });
+
+export default Clients;

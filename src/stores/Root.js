@@ -1,0 +1,103 @@
+import {delay} from 'es-toolkit/promise/delay';
+import {Mutex} from 'es-toolkit/promise/mutex';
+import {addDisposer, flow, getEnv, types} from 'mobx-state-tree';
+import {DEFAULT_CALCULATION_METHOD} from '../bazi/calculation_method';
+import {calculateChart, getBirthInput} from '../bazi/chart';
+import Database from '../storage/Database';
+import {sweepOrphans} from '../storage/orphan_sweep';
+import Calendar from './Calendar';
+import Clients from './Clients';
+import ClientSearch from './ClientSearch';
+import Workspace from './models/Workspace';
+import Preferences from './Preferences';
+import SearchIndex from './SearchIndex';
+
+const Root = types
+  .model('Root', {
+    status: types.optional(
+      types.enumeration(['loading', 'ready', 'failed']),
+      'loading',
+    ),
+    calendar: types.optional(Calendar, {}),
+    preferences: types.optional(Preferences, {}),
+    clients: types.optional(Clients, {}),
+    clientSearch: types.optional(ClientSearch, {}),
+    searchIndex: types.optional(SearchIndex, {}),
+    workspaces: types.map(Workspace),
+  })
+  .views(self => ({
+    get calculationMethod() {
+      return DEFAULT_CALCULATION_METHOD;
+    },
+
+    get hasUnsavedChanges() {
+      return getEnv(self).database.hasFailedAutosaves;
+    },
+
+    get unreadableRecordCount() {
+      return getEnv(self).database.unreadableCount;
+    },
+
+    calculateClientChart(client) {
+      return calculateChart(getBirthInput(client), self.calculationMethod);
+    },
+  }))
+  .actions(self => {
+    const {appLifecycle, database} = getEnv(self);
+
+    return {
+      afterCreate() {
+        addDisposer(self, appLifecycle.subscribe(self.handleLifecycleChange));
+      },
+
+      /** Loads what the first screen needs, then does the background work. */
+      launch: flow(function* () {
+        self.status = 'loading';
+        try {
+          yield database.open();
+          yield self.preferences.load();
+          yield self.clients.load();
+        } catch {
+          self.status = 'failed';
+          return;
+        }
+        self.status = 'ready';
+        // Lets the first screen render.
+        yield delay(0);
+        yield self.searchIndex.build();
+        yield sweepOrphans(database);
+      }),
+
+      handleLifecycleChange(isForeground) {
+        if (isForeground) {
+          self.calendar.readClock();
+        } else {
+          self.workspaces.forEach(workspace => workspace.noteDraft.save());
+        }
+        self.retrySaving();
+      },
+
+      retrySaving() {
+        return database.flushAutosaves();
+      },
+
+      openWorkspace: flow(function* (clientId) {
+        const workspace =
+          self.workspaces.get(clientId) ?? self.workspaces.put({clientId});
+        yield workspace.load();
+        return workspace;
+      }),
+    };
+  });
+
+/** Creates the store tree. docs/architecture.md lists the `services`. */
+export function createRootStore(services) {
+  return Root.create(
+    {},
+    {
+      ...services,
+      database: new Database(services.storage),
+      mutationLock: new Mutex(),
+    },
+  );
+}
