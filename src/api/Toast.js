@@ -1,0 +1,7 @@
+import SimpleToast from 'react-native-simple-toast';
+
+export default class Toast {
+  showMessage(message) {
+    SimpleToast.show(message, SimpleToast.SHORT);
+  }
+}

@@ -1,0 +1,98 @@
+import {noop} from 'es-toolkit/function/noop';
+import {observer} from 'mobx-react';
+import {useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  formatDate,
+  formatFullName,
+  formatRecentDate,
+  joinParts,
+} from '../../locales/formatters';
+import {useStore} from '../app_context';
+import Icon from '../icon';
+import Row from '../layout/row';
+import AppText from '../text/app_text';
+import Badge from '../text/badge';
+import ExcerptText from '../text/excerpt_text';
+import ClientSummary from './client_summary';
+import EditableRow from './editable_row';
+import {rowStyles} from './row_styles';
+
+const MatchedExcerpt = observer(function MatchedExcerpt({
+  clientId,
+  matchedEntry,
+}) {
+  const {t} = useTranslation();
+  const {searchIndex, clientSearch} = useStore();
+  const {foldedQuery} = clientSearch;
+  const [excerpt, setExcerpt] = useState(null);
+
+  // Reads finish in the order they start. If one fails, the row is still a match.
+  useEffect(() => {
+    searchIndex
+      .readExcerpt(clientId, matchedEntry, foldedQuery)
+      .then(setExcerpt, noop);
+  }, [searchIndex, clientId, matchedEntry, foldedQuery]);
+
+  return (
+    <Row>
+      <Badge label={t(`notes.type.${matchedEntry.type}`)} />
+      {excerpt && (
+        <ExcerptText
+          excerpt={excerpt}
+          numberOfLines={1}
+          style={rowStyles.fill}
+        />
+      )}
+    </Row>
+  );
+});
+
+/** `onOpen`, `onEdit` and `onDelete` receive the client. */
+export default observer(function ClientRow({
+  client,
+  matchedEntry,
+  onOpen,
+  onEdit,
+  onDelete,
+}) {
+  const {t} = useTranslation();
+  const {calendar} = useStore();
+  const lastReadingDate =
+    client.lastReadingAt &&
+    formatRecentDate(t, client.lastReadingAt.slice(0, 10), calendar.today);
+  return (
+    <EditableRow
+      testID="client-row"
+      recordId={client.id}
+      canSwipe
+      label={joinParts(t, [
+        formatFullName(client),
+        formatDate(t, client.birthDate),
+        lastReadingDate
+          ? t('clients.lastReading', {date: lastReadingDate})
+          : t('clients.neverRead'),
+      ])}
+      onPress={() => onOpen(client)}
+      onEdit={() => onEdit(client)}
+      onDelete={() => onDelete(client)}
+      style={rowStyles.stack}>
+      <Row gap="md">
+        <ClientSummary client={client} />
+        <Row gap="xs">
+          <AppText variant="caption" color="textSecondary" isCompact>
+            {lastReadingDate ?? t('clients.neverRead')}
+          </AppText>
+          <Icon name="chevronRight" size={16} />
+        </Row>
+      </Row>
+      {matchedEntry && (
+        <MatchedExcerpt
+          key={matchedEntry.id}
+          clientId={client.id}
+          matchedEntry={matchedEntry}
+        />
+      )}
+    </EditableRow>
+  );
+});

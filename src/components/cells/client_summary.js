@@ -1,0 +1,43 @@
+import {observer} from 'mobx-react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {
+  formatAge,
+  formatDate,
+  formatFullName,
+  joinParts,
+} from '../../locales/formatters';
+import {useStore} from '../app_context';
+import CharacterTile from '../chart/character_tile';
+import AppText from '../text/app_text';
+import {rowStyles} from './row_styles';
+
+/** The start of a row about `client`: day master, name and birth date. */
+export default observer(function ClientSummary({client}) {
+  const {t} = useTranslation();
+  const store = useStore();
+  return (
+    <>
+      <CharacterTile
+        character={store.calculateClientChart(client).dayMaster}
+        size={44}
+      />
+      <View style={rowStyles.fill}>
+        <AppText variant="large" numberOfLines={1}>
+          <AppText variant="heading">{formatFullName(client)}</AppText>
+          {client.familyNameKana && (
+            <AppText
+              variant="caption"
+              color="textSecondary">{`  ${client.familyNameKana}`}</AppText>
+          )}
+        </AppText>
+        <AppText variant="footnote" color="textSecondary">
+          {joinParts(t, [
+            formatDate(t, client.birthDate),
+            formatAge(t, client.birthDate, store.calendar.today),
+          ])}
+        </AppText>
+      </View>
+    </>
+  );
+});

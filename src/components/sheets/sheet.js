@@ -1,0 +1,52 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import ActionSheet from 'react-native-actions-sheet';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {MAX_CONTENT_WIDTH, SPACING} from '../../theme/metrics';
+import IconButton from '../controls/icon_button';
+import Row from '../layout/row';
+import AppText from '../text/app_text';
+import {createThemedStyles} from '../themed_styles';
+
+/** A bottom sheet with a title and a close button. Open it with `ref.current.show()`. */
+export default function Sheet({ref, title, children, ...sheetProps}) {
+  const {t} = useTranslation();
+  const insets = useSafeAreaInsets();
+  const styles = useStyles();
+  return (
+    <ActionSheet
+      ref={ref}
+      safeAreaInsets={insets}
+      testIDs={{modal: 'sheet'}}
+      containerStyle={styles.container}
+      {...sheetProps}>
+      <View style={[styles.content, {paddingBottom: insets.bottom}]}>
+        <Row style={styles.header}>
+          <AppText variant="title" role="heading" style={styles.title}>
+            {title}
+          </AppText>
+          <IconButton
+            icon="close"
+            color="textSecondary"
+            label={t('common.close')}
+            onPress={() => ref.current.hide()}
+          />
+        </Row>
+        {children}
+      </View>
+    </ActionSheet>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  container: {
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
+    backgroundColor: colors.background,
+    borderTopLeftRadius: SPACING.xl,
+    borderTopRightRadius: SPACING.xl,
+  },
+  content: {flexShrink: 1},
+  header: {padding: SPACING.sm, paddingLeft: SPACING.lg},
+  title: {flex: 1},
+}));

@@ -1,0 +1,81 @@
+import {reaction} from 'mobx';
+import {observer} from 'mobx-react';
+import {useEffect, useLayoutEffect, useState} from 'react';
+import {I18nextProvider} from 'react-i18next';
+import {StatusBar, useColorScheme} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {AppContext, LanguageContext, useStore} from '../components/app_context';
+import ScreenFrame from '../components/layout/screen_frame';
+import LoadStatus from '../components/status/load_status';
+import {createThemedStyles} from '../components/themed_styles';
+import i18n from '../locales/i18n';
+import {createRootStore} from '../stores/Root';
+import Welcome from './settings/Welcome';
+import RootStack from './stacks/RootStack';
+
+const AppContent = observer(function AppContent() {
+  const store = useStore();
+  if (store.status !== 'ready') {
+    return (
+      <ScreenFrame>
+        <LoadStatus
+          hasFailed={store.status === 'failed'}
+          onRetry={() => store.launch()}
+        />
+      </ScreenFrame>
+    );
+  }
+  if (!store.preferences.hasAcceptedDisclaimer) {
+    return (
+      <ScreenFrame>
+        <Welcome />
+      </ScreenFrame>
+    );
+  }
+  return <RootStack />;
+});
+
+/** The whole app. An entry point hands in the `services` and `nativeComponents` it runs on. */
+export default observer(function App({services, nativeComponents}) {
+  const [context] = useState(() => ({
+    store: createRootStore(services),
+    services,
+    nativeComponents,
+  }));
+  const {store} = context;
+  const isDark = useColorScheme() === 'dark';
+  const styles = useStyles();
+
+  useLayoutEffect(
+    () =>
+      reaction(
+        () => store.preferences.language,
+        language => i18n.changeLanguage(language),
+        {fireImmediately: true},
+      ),
+    [store],
+  );
+  useEffect(() => {
+    store.launch();
+  }, [store]);
+
+  return (
+    <AppContext value={context}>
+      <LanguageContext value={store.preferences.language}>
+        <I18nextProvider i18n={i18n}>
+          <GestureHandlerRootView style={styles.root}>
+            <SafeAreaProvider initialMetrics={services.initialWindowMetrics}>
+              <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+              <AppContent />
+            </SafeAreaProvider>
+          </GestureHandlerRootView>
+        </I18nextProvider>
+      </LanguageContext>
+    </AppContext>
+  );
+});
+
+const useStyles = createThemedStyles(colors => ({
+  root: {flex: 1, backgroundColor: colors.background},
+}));

@@ -1,0 +1,44 @@
+import {useState} from 'react';
+import {useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {useStore} from '../../components/app_context';
+import EditorForm from '../../components/forms/editor_form';
+import useClientActions from '../../components/hooks/use_client_actions';
+import {resolveClientForm, toFormValues} from './client_form';
+import {BirthSection, BirthplaceSection, NameSection} from './client_sections';
+import PillarPreview from './pillar_preview';
+
+/** Edits the client `route.params.clientId`, or adds a client when there is none. */
+export default function ClientEditor({route, navigation}) {
+  const {t} = useTranslation();
+  const {clients} = useStore();
+  const {deleteClient} = useClientActions();
+  const [client] = useState(() => clients.getClient(route.params.clientId));
+  const form = useForm({
+    defaultValues: toFormValues(client),
+    resolver: resolveClientForm,
+  });
+
+  // popTo returns to the workspace beneath the editor, or replaces the editor with a new one.
+  const openWorkspace = savedClient =>
+    navigation.popTo('Workspace', {clientId: savedClient.id});
+
+  return (
+    <EditorForm
+      form={form}
+      onSave={fields =>
+        client
+          ? clients.updateClient(client.id, fields)
+          : clients.addClient(fields)
+      }
+      onSaved={route.params.returnsToCaller ? undefined : openWorkspace}
+      deleteLabel={t('clients.delete')}
+      onDelete={client && (() => deleteClient(client))}
+      onDeleted={() => navigation.popTo('Tabs')}>
+      <NameSection />
+      <BirthSection />
+      <BirthplaceSection />
+      <PillarPreview />
+    </EditorForm>
+  );
+}

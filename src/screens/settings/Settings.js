@@ -1,0 +1,47 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useServices} from '../../components/app_context';
+import AppMark from '../../components/app_mark';
+import LinkRow from '../../components/cells/link_row';
+import {CardList} from '../../components/layout/card';
+import ScrollPage from '../../components/layout/scroll_page';
+import Section from '../../components/layout/section';
+import AppText from '../../components/text/app_text';
+import {SPACING} from '../../theme/metrics';
+import LanguageSection from './language_section';
+
+export default function Settings({navigation}) {
+  const {t} = useTranslation();
+  const {appVersion} = useServices();
+  return (
+    <ScrollPage contentStyle={styles.content}>
+      <LanguageSection />
+      <Section title={t('settings.about')}>
+        <CardList>
+          <LinkRow
+            icon="info"
+            label={t('settings.disclaimer.title')}
+            onPress={() => navigation.navigate('Disclaimer')}
+          />
+          <LinkRow
+            icon="scroll"
+            label={t('settings.licenses.title')}
+            onPress={() => navigation.navigate('Licenses')}
+          />
+        </CardList>
+      </Section>
+      <View style={styles.footer}>
+        <AppMark size={44} />
+        <AppText variant="heading">{t('common.appName')}</AppText>
+        <AppText variant="caption" color="textSecondary">
+          {t('settings.version', {version: appVersion})}
+        </AppText>
+      </View>
+    </ScrollPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {gap: SPACING.lg},
+  footer: {alignItems: 'center', gap: SPACING.xs, paddingVertical: SPACING.lg},
+});

@@ -1,0 +1,91 @@
+import {NavigationContainer} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {useTranslation} from 'react-i18next';
+import BackButton from '../../components/header/back_button';
+import CancelButton from '../../components/header/cancel_button';
+import {renderScreenFrame} from '../../components/layout/screen_frame';
+import {TEXT_VARIANTS} from '../../theme/typography';
+import ClientEditor from '../clients/ClientEditor';
+import HistoryEntryEditor from '../journal/HistoryEntryEditor';
+import NoteEditor from '../journal/NoteEditor';
+import Disclaimer from '../settings/Disclaimer';
+import Licenses from '../settings/Licenses';
+import Workspace from '../workspace/Workspace';
+import useNavigationTheme from './navigation_theme';
+import TabNavigator from './TabNavigator';
+
+const Stack = createNativeStackNavigator();
+
+const SCREEN_OPTIONS = {
+  title: '',
+  headerShadowVisible: false,
+  headerBackVisible: false,
+  headerTitleAlign: 'center',
+  headerTitleStyle: {fontSize: TEXT_VARIANTS.large.fontSize, fontWeight: '600'},
+  headerLeft: () => <BackButton />,
+};
+const EDITOR_OPTIONS = {
+  presentation: 'modal',
+  headerLeft: () => <CancelButton />,
+};
+
+export default function RootStack() {
+  const {t} = useTranslation();
+  const theme = useNavigationTheme();
+  return (
+    <NavigationContainer theme={theme} documentTitle={{enabled: false}}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+        <Stack.Screen
+          name="Tabs"
+          component={TabNavigator}
+          options={{headerShown: false}}
+        />
+        <Stack.Group screenLayout={renderScreenFrame}>
+          <Stack.Screen
+            name="Workspace"
+            component={Workspace}
+            // A full-screen back gesture would take the pager's swipes.
+            options={{fullScreenGestureEnabled: false}}
+          />
+          <Stack.Screen
+            name="Disclaimer"
+            component={Disclaimer}
+            options={{title: t('settings.disclaimer.title')}}
+          />
+          <Stack.Screen
+            name="Licenses"
+            component={Licenses}
+            options={{title: t('settings.licenses.title')}}
+          />
+        </Stack.Group>
+        <Stack.Group
+          screenLayout={renderScreenFrame}
+          screenOptions={EDITOR_OPTIONS}>
+          <Stack.Screen
+            name="ClientEditor"
+            component={ClientEditor}
+            options={({route}) => ({
+              title: t(route.params.clientId ? 'clients.edit' : 'clients.add'),
+            })}
+          />
+          <Stack.Screen
+            name="HistoryEntryEditor"
+            component={HistoryEntryEditor}
+            options={({route}) => ({
+              title: t(
+                route.params.recordId
+                  ? 'notes.editReading'
+                  : 'notes.recordReading',
+              ),
+            })}
+          />
+          <Stack.Screen
+            name="NoteEditor"
+            component={NoteEditor}
+            options={{title: t('notes.editNote')}}
+          />
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

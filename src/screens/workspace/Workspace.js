@@ -1,0 +1,93 @@
+import {observer} from 'mobx-react';
+import {useEffect, useLayoutEffect} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useNativeComponents, useStore} from '../../components/app_context';
+import ClientTitle from '../../components/header/client_title';
+import useDiscardGuard from '../../components/hooks/use_discard_guard';
+import LoadStatus from '../../components/status/load_status';
+import TabStrip from './tab_strip';
+import {WORKSPACE_TABS} from './tabs';
+import WorkspaceMenu from './workspace_menu';
+
+const WorkspacePages = observer(function WorkspacePages({
+  workspace,
+  client,
+  chart,
+}) {
+  const {t} = useTranslation();
+  const {Pager} = useNativeComponents();
+  const {activeTabId} = workspace;
+  useDiscardGuard(workspace.noteDraft.isTooLong, t('notes.leaveTooLong'));
+
+  return (
+    <>
+      <TabStrip
+        tabs={WORKSPACE_TABS}
+        activeTabId={activeTabId}
+        onSelectTab={workspace.selectTab}
+      />
+      <Pager
+        pageIndex={WORKSPACE_TABS.findIndex(tab => tab.id === activeTabId)}
+        onPageChange={pageIndex =>
+          workspace.selectTab(WORKSPACE_TABS[pageIndex].id)
+        }>
+        {WORKSPACE_TABS.map(({id, Component}) => (
+          <View key={id} aria-hidden={id !== activeTabId} style={styles.page}>
+            <Component
+              workspace={workspace}
+              client={client}
+              chart={chart}
+              isActive={id === activeTabId}
+            />
+          </View>
+        ))}
+      </Pager>
+    </>
+  );
+});
+
+/** The reading workspace of the client `route.params.clientId`. */
+export default observer(function Workspace({route, navigation}) {
+  const {clientId} = route.params;
+  const store = useStore();
+  const client = store.clients.getClient(clientId);
+  const workspace = store.workspaces.get(clientId);
+
+  useEffect(() => {
+    store.openWorkspace(clientId);
+    return () => store.workspaces.get(clientId).close();
+  }, [store, clientId]);
+
+  useEffect(
+    () => navigation.addListener('blur', () => workspace?.noteDraft.save()),
+    [navigation, workspace],
+  );
+
+  useLayoutEffect(() => {
+    if (client) {
+      navigation.setOptions({
+        headerTitle: () => <ClientTitle client={client} />,
+        headerRight: () => <WorkspaceMenu client={client} />,
+      });
+    }
+  }, [navigation, client]);
+
+  if (workspace?.status !== 'ready') {
+    return (
+      <LoadStatus
+        hasFailed={workspace?.status === 'failed'}
+        onRetry={() => workspace.load()}
+      />
+    );
+  }
+  return (
+    <WorkspacePages
+      workspace={workspace}
+      client={client}
+      chart={workspace.chart}
+    />
+  );
+});
+
+const styles = StyleSheet.create({page: {flex: 1}});

@@ -1,0 +1,71 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {ELEMENTS} from '../../../bazi/elements';
+import {getElementPercent, isNearBalanced} from '../../../bazi/strength';
+import ElementLabel from '../../../components/chart/element_label';
+import Card from '../../../components/layout/card';
+import Row from '../../../components/layout/row';
+import AppText from '../../../components/text/app_text';
+import Badge from '../../../components/text/badge';
+import {useColors} from '../../../components/themed_styles';
+import {formatStrength} from '../../../locales/formatters';
+
+export default function StrengthCard({chart}) {
+  const {t} = useTranslation();
+  const colors = useColors();
+  const presentElements = ELEMENTS.filter(
+    element => chart.elementWeights[element] > 0,
+  );
+  return (
+    <Card style={styles.card}>
+      <Row justify="space-between" gap="xs" canWrap>
+        <Row canWrap>
+          <AppText variant="title" role="heading">
+            {formatStrength(t, chart)}
+          </AppText>
+          {isNearBalanced(chart) && <Badge label={t('board.nearBalanced')} />}
+        </Row>
+        <Row gap="xs" canWrap>
+          <AppText variant="caption" color="textSecondary">
+            {t('board.favorableElements')}
+          </AppText>
+          {chart.favorableElements.map(element => (
+            <ElementLabel key={element} element={element} />
+          ))}
+        </Row>
+      </Row>
+      <View aria-hidden style={styles.bar}>
+        {presentElements.map(element => (
+          <View
+            key={element}
+            style={[
+              styles.segment,
+              {
+                flex: chart.elementWeights[element],
+                backgroundColor: colors[element],
+              },
+            ]}
+          />
+        ))}
+      </View>
+      <Row justify="space-between" gap={null}>
+        {ELEMENTS.map(element => (
+          <View key={element} accessible style={styles.share}>
+            <ElementLabel element={element} variant="footnote" />
+            <AppText
+              variant="footnote"
+              color="textSecondary"
+              isCompact>{`${getElementPercent(chart, element).toFixed(1)}%`}</AppText>
+          </View>
+        ))}
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {gap: 8},
+  bar: {flexDirection: 'row', gap: 2, height: 10},
+  segment: {borderRadius: 3},
+  share: {flex: 1, alignItems: 'center'},
+});
