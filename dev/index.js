@@ -1,0 +1,60 @@
+// The browser preview. README.md lists its URL parameters.
+import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import {AppRegistry} from 'react-native';
+import {v4 as createUuid} from 'uuid';
+import packageManifest from '../package.json';
+import App from '../src/screens/App';
+import {seedEmptyStorage} from './samples/seed';
+import BrowserLifecycle from './services/BrowserLifecycle';
+import {createPreviewClock} from './services/clock';
+import FaultyStorage from './services/FaultyStorage';
+import Overlays, {dialog, toast} from './services/overlays';
+import ContextMenu from './views/context_menu';
+import DateTimePicker from './views/date_time_picker';
+import {suppressClicksAfterDrags} from './views/drag_gestures';
+import OptionPicker from './views/option_picker';
+import Pager from './views/pager';
+import './preview.css';
+
+const parameters = new URLSearchParams(window.location.search);
+
+const services = {
+  appLifecycle: new BrowserLifecycle(),
+  appVersion: packageManifest.version,
+  clock: createPreviewClock(parameters.get('today')),
+  createUuid,
+  dialog,
+  getDeviceLocale: () => parameters.get('language') ?? navigator.language,
+  initialWindowMetrics: null,
+  random: Math.random,
+  storage: new FaultyStorage(createAsyncStorage('yohashira')),
+  toast,
+};
+
+const nativeComponents = {ContextMenu, DateTimePicker, OptionPicker, Pager};
+
+function PreviewApp() {
+  return (
+    <>
+      <App services={services} nativeComponents={nativeComponents} />
+      <Overlays />
+    </>
+  );
+}
+
+async function startPreview() {
+  await seedEmptyStorage(services.storage, {
+    clientCount: Number(parameters.get('clientCount')),
+    now: services.clock.now(),
+  });
+  services.storage.fault = parameters.get('storage');
+  // For scripting a stand-in from the browser console or from Playwright.
+  window.previewServices = services;
+  suppressClicksAfterDrags();
+  AppRegistry.registerComponent('Preview', () => PreviewApp);
+  AppRegistry.runApplication('Preview', {
+    rootTag: document.getElementById('root'),
+  });
+}
+
+startPreview();

@@ -1,0 +1,12 @@
+import {test} from './fixtures';
+
+test('settings', async ({app, captureScreen}) => {
+  await app.launch();
+  await app.selectTab('settings.title');
+  await captureScreen('settings');
+  await app.pressButton('settings.disclaimer.title');
+  await captureScreen('disclaimer');
+  await app.pressButton('common.back');
+  await app.pressButton('settings.licenses.title');
+  await captureScreen('licenses');
+});
