@@ -1,0 +1,77 @@
+// Checks what can be checked without Xcode or the Android SDK: that the native sources and
+// project files parse, and that the Xcode project and the files on disk agree.
+import {execFileSync} from 'node:child_process';
+import {existsSync, readFileSync} from 'node:fs';
+import {extname, join} from 'node:path';
+import kotlin from '@ast-grep/lang-kotlin';
+import swift from '@ast-grep/lang-swift';
+import {parse, registerDynamicLanguage} from '@ast-grep/napi';
+import {XMLValidator} from 'fast-xml-parser';
+import xcode from 'xcode';
+
+const XCODE_PROJECT_PATH = 'ios/Yohashira.xcodeproj/project.pbxproj';
+
+registerDynamicLanguage({kotlin, swift});
+
+function findSyntaxErrors(language, source) {
+  return parse(language, source)
+    .root()
+    .findAll({rule: {kind: 'ERROR'}})
+    .map(node => `syntax error at line ${node.range().start.line + 1}`);
+}
+
+function findXmlErrors(source) {
+  const result = XMLValidator.validate(source);
+  return result === true
+    ? []
+    : [`${result.err.msg} at line ${result.err.line}`];
+}
+
+const CHECKS_BY_EXTENSION = {
+  '.kt': source => findSyntaxErrors('kotlin', source),
+  '.swift': source => findSyntaxErrors('swift', source),
+  '.plist': findXmlErrors,
+  '.storyboard': findXmlErrors,
+  '.xcprivacy': findXmlErrors,
+  '.xml': findXmlErrors,
+};
+
+function findXcodeProjectErrors(sourcePaths) {
+  const references = Object.values(
+    xcode.project(XCODE_PROJECT_PATH).parseSync().pbxFileReferenceSection(),
+  );
+  const referencedPaths = references
+    .map(reference => reference.path?.replaceAll('"', '') ?? '')
+    .filter(path => /^(Yohashira|\.\.)\//.test(path))
+    .map(path => join('ios', path));
+  return [
+    ...referencedPaths
+      .filter(path => !existsSync(path))
+      .map(path => `${path}: in the Xcode project but not on disk`),
+    ...sourcePaths
+      .filter(
+        path => /\.(swift|mm?)$/.test(path) && !referencedPaths.includes(path),
+      )
+      .map(path => `${path}: not in the Xcode project`),
+  ];
+}
+
+const paths = execFileSync(
+  'git',
+  ['ls-files', '--cached', '--others', '--exclude-standard', 'ios', 'android'],
+  {encoding: 'utf8'},
+).split('\n');
+const checkedPaths = paths.filter(path => extname(path) in CHECKS_BY_EXTENSION);
+const errors = [
+  ...checkedPaths.flatMap(path =>
+    CHECKS_BY_EXTENSION[extname(path)](readFileSync(path, 'utf8')).map(
+      error => `${path}: ${error}`,
+    ),
+  ),
+  ...findXcodeProjectErrors(paths),
+];
+
+if (errors.length > 0) {
+  throw new Error(`Invalid native files:\n${errors.join('\n')}`);
+}
+console.log(`${checkedPaths.length} native files and the Xcode project parse.`);
