@@ -1,7 +1,19 @@
 // A directory of src/ may import only from the directories listed after it.
 const LAYERS = [
-  'api', 'screens', 'components', 'stores', 'documents', 'storage', 'readings',
-  'name_analysis', 'diagrams', 'bazi', 'locales', 'theme', 'utils', 'data',
+  'api',
+  'screens',
+  'components',
+  'stores',
+  'documents',
+  'storage',
+  'readings',
+  'name_analysis',
+  'diagrams',
+  'bazi',
+  'locales',
+  'theme',
+  'utils',
+  'data',
 ];
 const PURE_LAYERS = LAYERS.slice(LAYERS.indexOf('documents'));
 
@@ -13,7 +25,11 @@ const layerZones = LAYERS.slice(1).map((layer, index) => ({
 const entryPointZones = [
   {target: ['./src', './index.js'], from: ['./dev', './__tests__']},
   {
-    target: ['./src/screens/**', './src/components/*.js', './src/components/!(native)/**'],
+    target: [
+      './src/screens/**',
+      './src/components/*.js',
+      './src/components/!(native)/**',
+    ],
     from: './src/components/native',
     message: 'Get native views from useNativeComponents().',
   },
@@ -35,7 +51,14 @@ module.exports = {
   root: true,
   extends: '@react-native',
   plugins: ['import'],
-  ignorePatterns: ['/android', '/ios', '/build', '/coverage', '/vendor', '!.*.js'],
+  ignorePatterns: [
+    '/android',
+    '/ios',
+    '/build',
+    '/coverage',
+    '/vendor',
+    '!.*.js',
+  ],
   env: {es2022: true},
   settings: {'import/ignore': ['node_modules']},
   rules: {
@@ -43,8 +66,14 @@ module.exports = {
     'import/named': 'error',
     'import/no-cycle': ['error', {ignoreExternal: true}],
     'import/no-duplicates': 'error',
-    'import/no-restricted-paths': ['error', {zones: [...layerZones, ...entryPointZones]}],
-    'import/order': ['error', {alphabetize: {order: 'asc', caseInsensitive: true}}],
+    'import/no-restricted-paths': [
+      'error',
+      {zones: [...layerZones, ...entryPointZones]},
+    ],
+    'import/order': [
+      'error',
+      {alphabetize: {order: 'asc', caseInsensitive: true}},
+    ],
     // React Navigation takes header buttons as render functions.
     'react/no-unstable-nested-components': ['error', {allowAsProps: true}],
   },
@@ -66,7 +95,10 @@ module.exports = {
     {
       files: PURE_LAYERS.map(layer => `src/${layer}/**`),
       rules: {
-        'no-restricted-imports': ['error', {patterns: ['react', 'react-*', '@react-*/*']}],
+        'no-restricted-imports': [
+          'error',
+          {patterns: ['react', 'react-*', '@react-*/*']},
+        ],
         'no-restricted-syntax': [
           'error',
           {
