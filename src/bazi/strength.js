@@ -1,5 +1,7 @@
+import {maxBy} from 'es-toolkit/array/maxBy';
+import {minBy} from 'es-toolkit/array/minBy';
 import {listKnownPositions} from './cycle';
-import {getElement} from './elements';
+import {ELEMENTS, getElement} from './elements';
 import {DAYS_PER_TERM_MONTH} from './hidden_stems';
 import {getGroupElement} from './ten_gods';
 
@@ -60,4 +62,14 @@ export function isNearBalanced({strengthPercent}) {
     strengthPercent >= NEAR_BALANCED_PERCENTS.min &&
     strengthPercent <= NEAR_BALANCED_PERCENTS.max
   );
+}
+
+/** Returns the element with the most points in `chart`. A tie goes to the first in ELEMENTS. */
+export function findHeaviestElement({elementWeights}) {
+  return maxBy(ELEMENTS, element => elementWeights[element]);
+}
+
+/** Returns the element with the fewest points in `chart`. A tie goes to the first in ELEMENTS. */
+export function findLightestElement({elementWeights}) {
+  return minBy(ELEMENTS, element => elementWeights[element]);
 }

@@ -27,6 +27,9 @@ export const TEN_GODS_BY_GROUP = {
 
 export const TEN_GODS = Object.values(TEN_GODS_BY_GROUP).flat();
 
+/** The group that stands for a spouse, by the sex of the chart's subject. */
+export const SPOUSE_STAR_GROUPS = {male: 'wealth', female: 'officer'};
+
 /** Returns the ten-god group that `element` is to the stem `dayMaster`. */
 export function getElementGroup(dayMaster, element) {
   return TEN_GOD_GROUPS[countElementSteps(getElement(dayMaster), element)];
