@@ -1,5 +1,6 @@
 // The browser preview. README.md lists its URL parameters.
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import {noop} from 'es-toolkit/function/noop';
 import {AppRegistry} from 'react-native';
 import {v4 as createUuid} from 'uuid';
 import packageManifest from '../package.json';
@@ -22,6 +23,8 @@ const services = {
   appLifecycle: new BrowserLifecycle(),
   appVersion: packageManifest.version,
   clock: createPreviewClock(parameters.get('today')),
+  // React already logs a rendering error to the browser console.
+  crashReporter: {setAnonymousId: noop, reportError: noop},
   createUuid,
   dialog,
   getDeviceLocale: () => parameters.get('language') ?? navigator.language,

@@ -23,6 +23,7 @@ export function createTestServices(overrides) {
     appLifecycle: createAppLifecycle(),
     appVersion: '1.0.0',
     clock: {now: () => Date.now()},
+    crashReporter: {setAnonymousId: jest.fn(), reportError: jest.fn()},
     createUuid: () => createSeededUuid(uuidRandom),
     dialog: {requestConfirmation: jest.fn(async () => true)},
     getDeviceLocale: () => 'en-GB',

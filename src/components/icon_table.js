@@ -1,3 +1,16 @@
+import Archive from 'lucide-react-native/icons/archive';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
+import Heart from 'lucide-react-native/icons/heart';
+import Minus from 'lucide-react-native/icons/minus';
+import Coins from 'lucide-react-native/icons/coins';
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import Briefcase from 'lucide-react-native/icons/briefcase';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
@@ -6,11 +19,20 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleDot from 'lucide-react-native/icons/circle-dot';
 import CircleEllipsis from 'lucide-react-native/icons/circle-ellipsis';
 import CircleX from 'lucide-react-native/icons/circle-x';
+import Clock from 'lucide-react-native/icons/clock';
+import Columns2 from 'lucide-react-native/icons/columns-2';
+import Equal from 'lucide-react-native/icons/equal';
 import ExternalLink from 'lucide-react-native/icons/external-link';
+import FileText from 'lucide-react-native/icons/file-text';
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import Info from 'lucide-react-native/icons/info';
 import Lock from 'lucide-react-native/icons/lock';
+import MoveHorizontal from 'lucide-react-native/icons/move-horizontal';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
@@ -24,25 +46,47 @@ import X from 'lucide-react-native/icons/x';
 /** Each icon as an SVG for Android, and as an SF Symbol that iOS 15 has. */
 export const ICONS = {
   add: {Svg: Plus, symbol: 'plus'},
+  archive: {Svg: Archive, symbol: 'archivebox'},
+  arrowLeft: {Svg: ArrowLeft, symbol: 'arrow.left'},
+  arrowLeftRight: {Svg: MoveHorizontal, symbol: 'arrow.left.and.right'},
+  arrowRight: {Svg: ArrowRight, symbol: 'arrow.right'},
   back: {Svg: ChevronLeft, symbol: 'chevron.left'},
   book: {Svg: BookOpen, symbol: 'book'},
   calendarAdd: {Svg: CalendarPlus, symbol: 'calendar.badge.plus'},
   check: {Svg: Check, symbol: 'checkmark'},
+  checkCircle: {Svg: CircleCheck, symbol: 'checkmark.circle'},
   chevronDown: {Svg: ChevronDown, symbol: 'chevron.down'},
   chevronRight: {Svg: ChevronRight, symbol: 'chevron.right'},
   chevronUp: {Svg: ChevronUp, symbol: 'chevron.up'},
+  circle: {Svg: Circle, symbol: 'circle'},
+  circleDot: {Svg: CircleDot, symbol: 'smallcircle.filled.circle'},
   clear: {Svg: CircleX, symbol: 'xmark.circle.fill'},
   clients: {Svg: Users, symbol: 'person.2'},
+  clock: {Svg: Clock, symbol: 'clock'},
   close: {Svg: X, symbol: 'xmark'},
+  compare: {Svg: Columns2, symbol: 'rectangle.split.2x1'},
   delete: {Svg: Trash2, symbol: 'trash'},
+  document: {Svg: FileText, symbol: 'doc.text'},
+  drill: {Svg: GraduationCap, symbol: 'graduationcap'},
   edit: {Svg: Pencil, symbol: 'pencil'},
+  equal: {Svg: Equal, symbol: 'equal'},
   externalLink: {Svg: ExternalLink, symbol: 'arrow.up.right.square'},
+  help: {Svg: CircleQuestionMark, symbol: 'questionmark.circle'},
   info: {Svg: Info, symbol: 'info.circle'},
   lock: {Svg: Lock, symbol: 'lock'},
+  love: {Svg: Heart, symbol: 'heart'},
   menu: {Svg: CircleEllipsis, symbol: 'ellipsis.circle'},
+  minus: {Svg: Minus, symbol: 'minus'},
+  money: {Svg: Coins, symbol: 'yensign.circle'},
+  pause: {Svg: Pause, symbol: 'pause'},
+  play: {Svg: Play, symbol: 'play'},
+  reset: {Svg: RotateCcw, symbol: 'arrow.counterclockwise'},
   scroll: {Svg: ScrollText, symbol: 'scroll'},
   search: {Svg: Search, symbol: 'magnifyingglass'},
   settings: {Svg: Settings, symbol: 'gearshape'},
   sort: {Svg: ArrowUpDown, symbol: 'arrow.up.arrow.down'},
+  subscription: {Svg: BadgeCheck, symbol: 'checkmark.seal'},
+  swap: {Svg: ArrowLeftRight, symbol: 'arrow.left.arrow.right'},
   warning: {Svg: TriangleAlert, symbol: 'exclamationmark.triangle'},
+  work: {Svg: Briefcase, symbol: 'briefcase'},
 };

@@ -1,6 +1,9 @@
 import {ChartCacheSchema} from './schemas/chart_cache';
 import {ClientSchema} from './schemas/client';
+import {DrillStatSchema} from './schemas/drill_stat';
+import {EntitlementSchema} from './schemas/entitlement';
 import {HistoryEntrySchema} from './schemas/history_entry';
+import {NameFormSchema, NameOverrideSchema} from './schemas/name';
 import {NoteSchema} from './schemas/note';
 import {PreferencesSchema} from './schemas/preferences';
 
@@ -16,7 +19,11 @@ export const RECORD_TYPES = {
   client: {schema: ClientSchema, scope: 'database', idField: 'id'},
   note: {schema: NoteSchema, scope: 'client', idField: 'id'},
   historyEntry: {schema: HistoryEntrySchema, scope: 'client', idField: 'id'},
+  nameOverride: {schema: NameOverrideSchema, scope: 'client', idField: 'id'},
+  nameForm: {schema: NameFormSchema, scope: 'client'},
+  drillStat: {schema: DrillStatSchema, scope: 'database', idField: 'date'},
   chartCache: {schema: ChartCacheSchema, scope: 'client', isDerived: true},
+  entitlement: {schema: EntitlementSchema, scope: 'device'},
   preferences: {schema: PreferencesSchema, scope: 'device'},
 };
 

@@ -8,6 +8,8 @@ import {sweepOrphans} from '../storage/orphan_sweep';
 import Calendar from './Calendar';
 import Clients from './Clients';
 import ClientSearch from './ClientSearch';
+import Comparison from './Comparison';
+import Drill from './Drill';
 import Workspace from './models/Workspace';
 import Preferences from './Preferences';
 import SearchIndex from './SearchIndex';
@@ -23,6 +25,8 @@ const Root = types
     clients: types.optional(Clients, {}),
     clientSearch: types.optional(ClientSearch, {}),
     searchIndex: types.optional(SearchIndex, {}),
+    comparison: types.optional(Comparison, {}),
+    drill: types.optional(Drill, {}),
     workspaces: types.map(Workspace),
   })
   .views(self => ({

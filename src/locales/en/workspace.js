@@ -1,4 +1,16 @@
 export default {
   menu: 'Menu',
-  tabs: {board: 'Chart board', notes: 'Notes'},
+  tabs: {
+    today: 'Today',
+    week: 'This week',
+    board: 'Chart board',
+    topics: 'Topics',
+    monthly: 'Monthly',
+    marriage: 'Marriage',
+    compatibility: 'Compatibility',
+    name: 'Name',
+    luck: 'Luck',
+    trace: 'Trace',
+    notes: 'Notes',
+  },
 };

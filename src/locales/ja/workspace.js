@@ -1,4 +1,16 @@
 export default {
   menu: 'メニュー',
-  tabs: {board: '命式', notes: 'メモ'},
+  tabs: {
+    today: '今日',
+    week: '今週',
+    board: '命式',
+    topics: 'テーマ',
+    monthly: '月運',
+    marriage: '結婚',
+    compatibility: '相性',
+    name: '姓名',
+    luck: '大運',
+    trace: '導出',
+    notes: 'メモ',
+  },
 };

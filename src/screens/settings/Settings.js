@@ -9,15 +9,22 @@ import Section from '../../components/layout/section';
 import AppText from '../../components/text/app_text';
 import {SPACING} from '../../theme/metrics';
 import LanguageSection from './language_section';
+import SubscriptionSection from './subscription_section';
 
 export default function Settings({navigation}) {
   const {t} = useTranslation();
   const {appVersion} = useServices();
   return (
     <ScrollPage contentStyle={styles.content}>
+      <SubscriptionSection />
       <LanguageSection />
       <Section title={t('settings.about')}>
         <CardList>
+          <LinkRow
+            icon="help"
+            label={t('help.title')}
+            onPress={() => navigation.navigate('Help')}
+          />
           <LinkRow
             icon="info"
             label={t('settings.disclaimer.title')}

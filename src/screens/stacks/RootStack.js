@@ -1,18 +1,26 @@
 import {NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useTranslation} from 'react-i18next';
+import {SheetProvider} from 'react-native-actions-sheet';
 import BackButton from '../../components/header/back_button';
 import CancelButton from '../../components/header/cancel_button';
+import CloseButton from '../../components/header/close_button';
 import {renderScreenFrame} from '../../components/layout/screen_frame';
 import {TEXT_VARIANTS} from '../../theme/typography';
 import ClientEditor from '../clients/ClientEditor';
 import HistoryEntryEditor from '../journal/HistoryEntryEditor';
 import NoteEditor from '../journal/NoteEditor';
+import Drill from '../learn/Drill';
+import Help from '../learn/Help';
 import Disclaimer from '../settings/Disclaimer';
 import Licenses from '../settings/Licenses';
+import Paywall from '../subscription/Paywall';
+import Privacy from '../subscription/Privacy';
+import Terms from '../subscription/Terms';
 import Workspace from '../workspace/Workspace';
 import useNavigationTheme from './navigation_theme';
 import TabNavigator from './TabNavigator';
+import '../../components/sheets/sheets';
 
 const Stack = createNativeStackNavigator();
 
@@ -28,64 +36,97 @@ const EDITOR_OPTIONS = {
   presentation: 'modal',
   headerLeft: () => <CancelButton />,
 };
+const MODAL_OPTIONS = {
+  presentation: 'modal',
+  headerLeft: () => <CloseButton />,
+};
 
 export default function RootStack() {
   const {t} = useTranslation();
   const theme = useNavigationTheme();
   return (
     <NavigationContainer theme={theme} documentTitle={{enabled: false}}>
-      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
-        <Stack.Screen
-          name="Tabs"
-          component={TabNavigator}
-          options={{headerShown: false}}
-        />
-        <Stack.Group screenLayout={renderScreenFrame}>
+      <SheetProvider>
+        <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
           <Stack.Screen
-            name="Workspace"
-            component={Workspace}
-            // A full-screen back gesture would take the pager's swipes.
-            options={{fullScreenGestureEnabled: false}}
+            name="Tabs"
+            component={TabNavigator}
+            options={{headerShown: false}}
           />
-          <Stack.Screen
-            name="Disclaimer"
-            component={Disclaimer}
-            options={{title: t('settings.disclaimer.title')}}
-          />
-          <Stack.Screen
-            name="Licenses"
-            component={Licenses}
-            options={{title: t('settings.licenses.title')}}
-          />
-        </Stack.Group>
-        <Stack.Group
-          screenLayout={renderScreenFrame}
-          screenOptions={EDITOR_OPTIONS}>
-          <Stack.Screen
-            name="ClientEditor"
-            component={ClientEditor}
-            options={({route}) => ({
-              title: t(route.params.clientId ? 'clients.edit' : 'clients.add'),
-            })}
-          />
-          <Stack.Screen
-            name="HistoryEntryEditor"
-            component={HistoryEntryEditor}
-            options={({route}) => ({
-              title: t(
-                route.params.recordId
-                  ? 'notes.editReading'
-                  : 'notes.recordReading',
-              ),
-            })}
-          />
-          <Stack.Screen
-            name="NoteEditor"
-            component={NoteEditor}
-            options={{title: t('notes.editNote')}}
-          />
-        </Stack.Group>
-      </Stack.Navigator>
+          <Stack.Group screenLayout={renderScreenFrame}>
+            <Stack.Screen
+              name="Workspace"
+              component={Workspace}
+              // A full-screen back gesture would take the pager's swipes.
+              options={{fullScreenGestureEnabled: false}}
+            />
+            <Stack.Screen
+              name="Disclaimer"
+              component={Disclaimer}
+              options={{title: t('settings.disclaimer.title')}}
+            />
+            <Stack.Screen
+              name="Licenses"
+              component={Licenses}
+              options={{title: t('settings.licenses.title')}}
+            />
+            <Stack.Screen
+              name="Drill"
+              component={Drill}
+              options={{title: t('drill.title')}}
+            />
+            <Stack.Screen
+              name="Help"
+              component={Help}
+              options={{title: t('help.title')}}
+            />
+          </Stack.Group>
+          <Stack.Group
+            screenLayout={renderScreenFrame}
+            screenOptions={EDITOR_OPTIONS}>
+            <Stack.Screen
+              name="ClientEditor"
+              component={ClientEditor}
+              options={({route}) => ({
+                title: t(
+                  route.params.clientId ? 'clients.edit' : 'clients.add',
+                ),
+              })}
+            />
+            <Stack.Screen
+              name="HistoryEntryEditor"
+              component={HistoryEntryEditor}
+              options={({route}) => ({
+                title: t(
+                  route.params.recordId
+                    ? 'notes.editReading'
+                    : 'notes.recordReading',
+                ),
+              })}
+            />
+            <Stack.Screen
+              name="NoteEditor"
+              component={NoteEditor}
+              options={{title: t('notes.editNote')}}
+            />
+          </Stack.Group>
+          <Stack.Group
+            screenLayout={renderScreenFrame}
+            screenOptions={MODAL_OPTIONS}>
+            <Stack.Screen name="Paywall" component={Paywall} />
+            <Stack.Screen
+              name="Terms"
+              component={Terms}
+              options={{title: t('legal.terms.title')}}
+            />
+            <Stack.Screen
+              name="Privacy"
+              component={Privacy}
+              options={{title: t('legal.privacy.title')}}
+            />
+          </Stack.Group>
+        </Stack.Navigator>
+      </SheetProvider>
     </NavigationContainer>
   );
 }

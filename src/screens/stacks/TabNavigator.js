@@ -10,6 +10,8 @@ import AppText from '../../components/text/app_text';
 import {createThemedStyles} from '../../components/themed_styles';
 import {SPACING} from '../../theme/metrics';
 import ClientList from '../clients/ClientList';
+import Compare from '../compare/Compare';
+import Learn from '../learn/Learn';
 import Settings from '../settings/Settings';
 
 const Tab = createBottomTabNavigator();
@@ -70,6 +72,16 @@ export default function TabNavigator() {
             </Row>
           ),
         }}
+      />
+      <Tab.Screen
+        name="Compare"
+        component={Compare}
+        options={buildTabOptions(t('compare.title'), 'compare')}
+      />
+      <Tab.Screen
+        name="Learn"
+        component={Learn}
+        options={buildTabOptions(t('learn.title'), 'book')}
       />
       <Tab.Screen
         name="Settings"

@@ -6,6 +6,7 @@ import {getBirthInput} from '../../bazi/chart';
 import {hashChartInputs} from '../../storage/chart_cache';
 import {createExclusiveFlow} from '../exclusive_flow';
 import Journal from './Journal';
+import NameAnalysis from './NameAnalysis';
 import NoteDraft from './NoteDraft';
 
 const INITIAL_TAB_ID = 'board';
@@ -19,6 +20,8 @@ const Workspace = types
       'closed',
     ),
     activeTabId: INITIAL_TAB_ID,
+    partnerClientId: types.maybeNull(types.string),
+    nameAnalysis: types.optional(NameAnalysis, {}),
     journal: types.optional(Journal, {}),
     noteDraft: types.optional(NoteDraft, {}),
   })
@@ -26,6 +29,11 @@ const Workspace = types
   .views(self => ({
     get client() {
       return getRoot(self).clients.getClient(self.clientId);
+    },
+
+    /** The second client of the compatibility reading, while that record exists. */
+    get partner() {
+      return getRoot(self).clients.getClient(self.partnerClientId);
     },
 
     get chart() {
@@ -77,11 +85,16 @@ const Workspace = types
           clientId: self.clientId,
         });
         yield self.journal.load();
+        yield self.nameAnalysis.load();
       }),
 
       selectTab(tabId) {
         self.noteDraft.save();
         self.activeTabId = tabId;
+      },
+
+      selectPartner(clientId) {
+        self.partnerClientId = clientId;
       },
 
       recalculateChart() {
@@ -109,6 +122,7 @@ const Workspace = types
         self.activeTabId = INITIAL_TAB_ID;
         self.chartCache = null;
         self.journal.unload();
+        self.nameAnalysis.unload();
         self.noteDraft.loadTodaysNote();
       },
     };

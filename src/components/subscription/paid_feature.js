@@ -1,0 +1,3 @@
+export default function PaidFeature({children}) {
+  return children;
+}

@@ -1,0 +1,4 @@
+export default {
+  terms: {title: 'Terms of use'},
+  privacy: {title: 'Privacy policy'},
+};

@@ -1,0 +1,9 @@
+import * as v from 'valibot';
+import {TimestampSchema, UuidSchema, createOptionalSchema} from './fields';
+
+export const EntitlementSchema = v.object({
+  isPro: v.boolean(),
+  expiresAt: createOptionalSchema(TimestampSchema),
+  anonymousId: UuidSchema,
+  checkedAt: createOptionalSchema(TimestampSchema),
+});
