@@ -5,11 +5,13 @@ import {AppRegistry} from 'react-native';
 import {v4 as createUuid} from 'uuid';
 import packageManifest from '../package.json';
 import App from '../src/screens/App';
+import FakeBilling from './billing.fake';
 import {seedEmptyStorage} from './samples/seed';
 import BrowserLifecycle from './services/BrowserLifecycle';
 import {createPreviewClock} from './services/clock';
 import FaultyStorage from './services/FaultyStorage';
 import Overlays, {dialog, toast} from './services/overlays';
+import Blur from './views/blur';
 import ContextMenu from './views/context_menu';
 import DateTimePicker from './views/date_time_picker';
 import {suppressClicksAfterDrags} from './views/drag_gestures';
@@ -18,11 +20,16 @@ import Pager from './views/pager';
 import './preview.css';
 
 const parameters = new URLSearchParams(window.location.search);
+const clock = createPreviewClock(parameters.get('today'));
 
 const services = {
   appLifecycle: new BrowserLifecycle(),
   appVersion: packageManifest.version,
-  clock: createPreviewClock(parameters.get('today')),
+  billing: new FakeBilling({
+    clock,
+    result: parameters.get('billing') ?? 'free',
+  }),
+  clock,
   // React already logs a rendering error to the browser console.
   crashReporter: {setAnonymousId: noop, reportError: noop},
   createUuid,
@@ -34,7 +41,13 @@ const services = {
   toast,
 };
 
-const nativeComponents = {ContextMenu, DateTimePicker, OptionPicker, Pager};
+const nativeComponents = {
+  Blur,
+  ContextMenu,
+  DateTimePicker,
+  OptionPicker,
+  Pager,
+};
 
 function PreviewApp() {
   return (

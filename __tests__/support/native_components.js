@@ -1,6 +1,10 @@
 import {Children, useState} from 'react';
 import {Pressable, Text, TextInput, View} from 'react-native';
 
+function Blur({style}) {
+  return <View testID="blur" style={style} />;
+}
+
 function ContextMenu({actions, label, onPress, ...viewProps}) {
   const [isOpen, setIsOpen] = useState(false);
   const openMenu = () => setIsOpen(true);
@@ -66,6 +70,7 @@ function Pager({pageIndex, children}) {
 }
 
 export const nativeComponents = {
+  Blur,
   ContextMenu,
   DateTimePicker,
   OptionPicker,

@@ -1,3 +1,4 @@
+import FakeBilling from '../../dev/billing.fake';
 import {createSeededRandom, createSeededUuid} from '../../dev/samples/random';
 import FaultyStorage from '../../dev/services/FaultyStorage';
 import MemoryStorage from '../../dev/services/MemoryStorage';
@@ -16,12 +17,13 @@ function createAppLifecycle() {
   };
 }
 
-/** Returns in-memory services. The device is English, and the user confirms every dialog. */
+/** Returns in-memory services. The device is English, and a free user confirms every dialog. */
 export function createTestServices(overrides) {
   const uuidRandom = createSeededRandom(2);
   return {
     appLifecycle: createAppLifecycle(),
     appVersion: '1.0.0',
+    billing: new FakeBilling(),
     clock: {now: () => Date.now()},
     crashReporter: {setAnonymousId: jest.fn(), reportError: jest.fn()},
     createUuid: () => createSeededUuid(uuidRandom),
@@ -36,6 +38,20 @@ export function createTestServices(overrides) {
     toast: {showMessage: jest.fn()},
     ...overrides,
   };
+}
+
+export function createProServices(overrides) {
+  return createTestServices({
+    billing: new FakeBilling({result: 'pro'}),
+    ...overrides,
+  });
+}
+
+export function createLapsedServices(overrides) {
+  return createTestServices({
+    billing: new FakeBilling({result: 'lapsed'}),
+    ...overrides,
+  });
 }
 
 /** Stores `recordsByType`, such as `{client: [buildClient()]}`, before a launch. */

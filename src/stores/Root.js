@@ -13,6 +13,7 @@ import Drill from './Drill';
 import Workspace from './models/Workspace';
 import Preferences from './Preferences';
 import SearchIndex from './SearchIndex';
+import Subscription from './Subscription';
 
 const Root = types
   .model('Root', {
@@ -22,6 +23,7 @@ const Root = types
     ),
     calendar: types.optional(Calendar, {}),
     preferences: types.optional(Preferences, {}),
+    subscription: types.optional(Subscription, {}),
     clients: types.optional(Clients, {}),
     clientSearch: types.optional(ClientSearch, {}),
     searchIndex: types.optional(SearchIndex, {}),
@@ -60,6 +62,7 @@ const Root = types
         try {
           yield database.open();
           yield self.preferences.load();
+          yield self.subscription.load();
           yield self.clients.load();
         } catch {
           self.status = 'failed';
@@ -68,6 +71,7 @@ const Root = types
         self.status = 'ready';
         // Lets the first screen render.
         yield delay(0);
+        self.subscription.startChecking();
         yield self.searchIndex.build();
         yield sweepOrphans(database);
       }),
@@ -75,6 +79,7 @@ const Root = types
       handleLifecycleChange(isForeground) {
         if (isForeground) {
           self.calendar.readClock();
+          self.subscription.refresh();
         } else {
           self.workspaces.forEach(workspace => workspace.noteDraft.save());
         }

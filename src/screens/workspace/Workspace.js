@@ -6,9 +6,19 @@ import {useNativeComponents, useStore} from '../../components/app_context';
 import ClientTitle from '../../components/header/client_title';
 import useDiscardGuard from '../../components/hooks/use_discard_guard';
 import LoadStatus from '../../components/status/load_status';
+import PaidFeature from '../../components/subscription/paid_feature';
 import TabStrip from './tab_strip';
 import {WORKSPACE_TABS} from './tabs';
 import WorkspaceMenu from './workspace_menu';
+
+function TabContent({tab: {Component, paidFeature}, ...tabProps}) {
+  const content = <Component {...tabProps} />;
+  return paidFeature ? (
+    <PaidFeature feature={paidFeature}>{content}</PaidFeature>
+  ) : (
+    content
+  );
+}
 
 const WorkspacePages = observer(function WorkspacePages({
   workspace,
@@ -32,13 +42,17 @@ const WorkspacePages = observer(function WorkspacePages({
         onPageChange={pageIndex =>
           workspace.selectTab(WORKSPACE_TABS[pageIndex].id)
         }>
-        {WORKSPACE_TABS.map(({id, Component}) => (
-          <View key={id} aria-hidden={id !== activeTabId} style={styles.page}>
-            <Component
+        {WORKSPACE_TABS.map(tab => (
+          <View
+            key={tab.id}
+            aria-hidden={tab.id !== activeTabId}
+            style={styles.page}>
+            <TabContent
+              tab={tab}
               workspace={workspace}
               client={client}
               chart={chart}
-              isActive={id === activeTabId}
+              isActive={tab.id === activeTabId}
             />
           </View>
         ))}

@@ -1,32 +1,42 @@
+import {observer} from 'mobx-react';
 import {useContext, useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
+import {useStore} from '../../components/app_context';
 import Touchable from '../../components/controls/touchable';
+import Icon from '../../components/icon';
 import {ScreenWidthContext} from '../../components/layout/use_page_padding';
 import AppText from '../../components/text/app_text';
 import {createThemedStyles} from '../../components/themed_styles';
 import {MIN_TARGET_SIZE, SPACING} from '../../theme/metrics';
 
-function TabButton({tab, isActive, ...touchableProps}) {
+const TabButton = observer(function TabButton({
+  tab,
+  isActive,
+  ...touchableProps
+}) {
   const {t} = useTranslation();
+  const {subscription} = useStore();
   const styles = useStyles();
+  const name = t(`workspace.tabs.${tab.id}`);
+  const isLocked = tab.paidFeature && !subscription.canUse(tab.paidFeature);
+  const color = isActive ? 'accent' : 'textSecondary';
   return (
     <Touchable
       role="tab"
+      aria-label={isLocked ? t('subscription.lockedTab', {name}) : name}
       aria-selected={isActive}
       style={styles.tab}
       {...touchableProps}>
       <View style={[styles.label, isActive && styles.activeLabel]}>
-        <AppText
-          color={isActive ? 'accent' : 'textSecondary'}
-          isBold={isActive}
-          isCompact>
-          {t(`workspace.tabs.${tab.id}`)}
+        <AppText color={color} isBold={isActive} isCompact>
+          {name}
         </AppText>
+        {isLocked && <Icon name="lock" size={12} color={color} />}
       </View>
     </Touchable>
   );
-}
+});
 
 /** The row of tab names. It keeps the active one centred. */
 export default function TabStrip({tabs, activeTabId, onSelectTab}) {
