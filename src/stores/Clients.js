@@ -5,6 +5,7 @@ import {ClientSchema} from '../storage/schemas/client';
 import {sortClients} from '../utils/client_order';
 import {foldText} from '../utils/text_folding';
 import {createExclusiveFlow} from './exclusive_flow';
+import {FREE_CLIENT_LIMIT, PaidFeatureError} from './paid_features';
 import {createTimestamp} from './timestamp';
 
 /** The reading precedes the given name too, so that さわだ恵美 matches. */
@@ -24,6 +25,13 @@ const Clients = types
   .views(self => ({
     get count() {
       return self.recordsById.size;
+    },
+
+    get canAddClient() {
+      return (
+        self.count < FREE_CLIENT_LIMIT ||
+        getRoot(self).subscription.canUse('unlimitedClients')
+      );
     },
 
     get all() {
@@ -76,7 +84,11 @@ const Clients = types
         return record;
       }),
 
+      /** Rejects with a PaidFeatureError at the free tier's client limit. */
       addClient: createExclusiveFlow(self, function* (fields) {
+        if (!self.canAddClient) {
+          throw new PaidFeatureError('unlimitedClients');
+        }
         return yield self.writeClient({
           ...fields,
           id: createUuid(),

@@ -169,7 +169,8 @@ const Subscription = types
 
       /** Resolves to 'purchased', 'pending', 'cancelled', 'failed' or 'busy'. */
       purchase: flow(function* () {
-        return yield* runTransaction('purchase');
+        const outcome = yield* runTransaction('purchase');
+        return outcome === 'purchased' && !self.isPro ? 'failed' : outcome;
       }),
 
       /** Resolves to 'restored', 'nothingToRestore', 'cancelled', 'failed' or 'busy'. */

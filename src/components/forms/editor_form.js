@@ -2,6 +2,8 @@ import {useNavigation} from '@react-navigation/native';
 import {useLayoutEffect, useRef, useState} from 'react';
 import {FormProvider, useFormState} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {Keyboard} from 'react-native';
+import {PaidFeatureError} from '../../stores/paid_features';
 import {useServices} from '../app_context';
 import Button from '../controls/button';
 import SaveButton from '../header/save_button';
@@ -11,7 +13,8 @@ import Banner from '../status/banner';
 
 /**
  * The body of a modal editor for a react-hook-form `form`. It puts Save in the header, asks
- * before discarding, and keeps the input with Retry when `onSave(fields)` rejects.
+ * before discarding, and keeps the input with Retry when `onSave(fields)` rejects. A
+ * PaidFeatureError opens the Paywall over the input instead.
  *
  * `onSaved(result)` and `onDeleted()` leave the screen; both go back by default. `onDelete()`
  * resolves to whether the record was deleted.
@@ -47,10 +50,15 @@ export default function EditorForm({
     hasStartedSavingRef.current = true;
     try {
       leaveEditor(onSaved, await onSave(fields));
-    } catch {
+    } catch (error) {
       hasStartedSavingRef.current = false;
-      setHasSaveFailed(true);
-      scrollRef.current?.scrollTo({y: 0, animated: false});
+      if (error instanceof PaidFeatureError) {
+        Keyboard.dismiss();
+        navigation.navigate('Paywall', {feature: error.feature});
+      } else {
+        setHasSaveFailed(true);
+        scrollRef.current?.scrollTo({y: 0, animated: false});
+      }
     }
   }
 

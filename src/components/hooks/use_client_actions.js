@@ -14,9 +14,21 @@ export default function useClientActions() {
 
   return useMemo(
     () => ({
-      /** With `returnsToCaller`, saving goes back instead of opening the new workspace. */
-      addClient: ({returnsToCaller = false} = {}) =>
-        navigation.navigate('ClientEditor', {returnsToCaller}),
+      /**
+       * At the client limit, the Paywall comes first. With `returnsToCaller`, saving goes back
+       * instead of opening the new workspace.
+       */
+      addClient: ({returnsToCaller = false} = {}) => {
+        const editorRoute = {name: 'ClientEditor', params: {returnsToCaller}};
+        if (clients.canAddClient) {
+          navigation.navigate(editorRoute.name, editorRoute.params);
+        } else {
+          navigation.navigate('Paywall', {
+            feature: 'unlimitedClients',
+            nextRoute: editorRoute,
+          });
+        }
+      },
       openClient: client =>
         navigation.navigate('Workspace', {clientId: client.id}),
       editClient: client =>

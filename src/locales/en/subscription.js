@@ -4,6 +4,87 @@ export default {
   lockedTab: '{{name}}, locked',
   checking: 'Checking your subscription…',
   checkFailed: "Couldn't verify subscription",
+  restoring: 'Restoring…',
+  paywall: {
+    tagline: 'Everything for a professional practice',
+    clientLimitReached: 'Subscribe to add more clients',
+    loadingPrice: 'Loading the price',
+    storeUnavailable:
+      "Couldn't reach the store. Check your connection and that you are signed in to it.",
+    prices: {
+      day_one: '{{price}} / day',
+      day_other: '{{price}} / {{count}} days',
+      week_one: '{{price}} / week',
+      week_other: '{{price}} / {{count}} weeks',
+      month_one: '{{price}} / month',
+      month_other: '{{price}} / {{count}} months',
+      year_one: '{{price}} / year',
+      year_other: '{{price}} / {{count}} years',
+    },
+    renewal:
+      'Renews automatically. Cancel any time.\nThe free plan works without subscribing.',
+    subscribe: 'Subscribe',
+    purchasing: 'Purchasing…',
+    restore: 'Restore',
+    terms: 'Terms',
+    privacy: 'Privacy',
+    success: 'Yohashira Pro is now active',
+  },
+  outcomes: {
+    pending:
+      'Your purchase is waiting for approval or payment. Pro unlocks as soon as the store confirms it.',
+    cancelled: 'Cancelled. You have not been charged.',
+    restored: 'Your subscription is restored.',
+    nothingToRestore:
+      'Nothing to restore. Check that you are signed in to the store account you subscribed with.',
+    failed:
+      "The store couldn't finish that. Your records are unchanged. Try again, or restore if you have already paid.",
+  },
+  settings: {
+    title: 'Subscription',
+    upgrade: 'Upgrade to Pro',
+    restore: 'Restore purchases',
+    manage: 'Manage subscription',
+    manageFailed: "Couldn't open the store. Try again from the store app.",
+  },
+  statuses: {
+    free: {
+      title: 'Free plan',
+      description:
+        'Add up to {{limit}} clients. Every saved record stays readable and editable.',
+    },
+    pro: {
+      title: 'Yohashira Pro',
+      description: 'Active. Every feature is unlocked.',
+    },
+    unverified: {
+      title: 'Pro is paused',
+      description:
+        'Go online to verify your subscription. Every record stays readable and editable.',
+    },
+  },
+  groups: {
+    clients: {
+      title: 'Unlimited clients',
+      description: 'The free plan holds {{limit}}',
+    },
+    readings: {
+      title: 'Every reading',
+      description: '12 topics, monthly, marriage and name',
+    },
+    comparison: {
+      title: 'Two charts and timing',
+      description: 'Compatibility, Compare, annual timeline',
+    },
+    reports: {
+      title: 'Reports with your name',
+      description: 'A4 PDF with your logo, or plain text',
+    },
+    data: {
+      title: 'Backup and CSV',
+      description: 'Move to a new phone with everything',
+    },
+  },
   features: {
     unlimitedClients: {
       title: 'Room for every client',

@@ -4,6 +4,84 @@ export default {
   lockedTab: '{{name}}、ロック中',
   checking: '購入状況を確認しています…',
   checkFailed: '購入状況を確認できませんでした',
+  restoring: '復元しています…',
+  paywall: {
+    tagline: '鑑定の仕事に必要なすべてを',
+    clientLimitReached: '顧客をさらに登録するにはProが必要です',
+    loadingPrice: '料金を読み込み中',
+    storeUnavailable:
+      'ストアに接続できませんでした。通信状況と、ストアへのサインインを確かめてください。',
+    prices: {
+      day: '{{price}} / {{count}}日',
+      week: '{{price}} / {{count}}週間',
+      month: '{{price}} / {{count}}か月',
+      year: '{{price}} / {{count}}年',
+    },
+    renewal:
+      '自動で更新されます。いつでも解約できます。\n購入しなくても、無料プランは使えます。',
+    subscribe: 'Proに登録する',
+    purchasing: '購入手続き中…',
+    restore: '購入を復元',
+    terms: '利用規約',
+    privacy: 'プライバシー',
+    success: 'よはしら Proが有効になりました',
+  },
+  outcomes: {
+    pending:
+      '承認またはお支払いを待っています。ストアで確定しだい、Proを使えるようになります。',
+    cancelled: 'キャンセルしました。料金はかかりません。',
+    restored: '購入を復元しました。',
+    nothingToRestore:
+      '復元できる購入がありません。購入したときのアカウントでストアにサインインしているか確かめてください。',
+    failed:
+      'ストアでの手続きを完了できませんでした。記録はそのままです。もう一度試すか、お支払い済みなら購入を復元してください。',
+  },
+  settings: {
+    title: 'サブスクリプション',
+    upgrade: 'Proにアップグレード',
+    restore: '購入を復元',
+    manage: 'サブスクリプションを管理',
+    manageFailed:
+      'ストアを開けませんでした。ストアのアプリからお試しください。',
+  },
+  statuses: {
+    free: {
+      title: '無料プラン',
+      description:
+        '顧客は{{limit}}人まで登録できます。保存済みの記録は、すべて閲覧・編集できます。',
+    },
+    pro: {
+      title: 'よはしら Pro',
+      description: '有効です。すべての機能を使えます。',
+    },
+    unverified: {
+      title: 'Proは一時停止中です',
+      description:
+        'インターネットに接続して、購入状況を確認してください。記録はすべて閲覧・編集できます。',
+    },
+  },
+  groups: {
+    clients: {
+      title: '顧客を無制限に',
+      description: '無料プランは{{limit}}人まで',
+    },
+    readings: {
+      title: 'すべての鑑定',
+      description: '12のテーマ・月運・結婚・姓名判断',
+    },
+    comparison: {
+      title: '二人の命式と時期',
+      description: '相性・命式の比較・年運の年表',
+    },
+    reports: {
+      title: '屋号入りの鑑定書',
+      description: 'ロゴ入りのA4 PDF、またはテキスト',
+    },
+    data: {
+      title: 'バックアップとCSV',
+      description: '機種変更でも記録をまるごと移行',
+    },
+  },
   features: {
     unlimitedClients: {
       title: '顧客を何人でも',

@@ -1,3 +1,5 @@
+import LegalPage from './legal_page';
+
 export default function Privacy() {
-  return null;
+  return <LegalPage documentId="privacy" />;
 }

@@ -1,3 +1,5 @@
+import LegalPage from './legal_page';
+
 export default function Terms() {
-  return null;
+  return <LegalPage documentId="terms" />;
 }
