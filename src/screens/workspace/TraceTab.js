@@ -1,3 +1,65 @@
-export default function TraceTab() {
-  return null;
-}
+import {observer} from 'mobx-react';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {DISPLAY_POSITIONS} from '../../bazi/cycle';
+import SegmentedControl from '../../components/controls/segmented_control';
+import ScrollPage from '../../components/layout/scroll_page';
+import {buildTrace} from '../../readings/trace/steps';
+import MissingHour from './trace/missing_hour';
+import PlayerControls from './trace/player_controls';
+import StemSelector from './trace/stem_selector';
+import StepCard from './trace/step_card';
+import StepList from './trace/step_list';
+import useStepPlayer from './trace/use_step_player';
+
+export default observer(function TraceTab({client, chart, isActive}) {
+  const {t} = useTranslation();
+  const [{position, role}, setSelection] = useState({
+    position: 'month',
+    role: 'stem',
+  });
+  const trace = chart.pillars[position] && buildTrace(chart, position, role);
+  const player = useStepPlayer(trace, isActive);
+
+  function selectStem(selection) {
+    setSelection(selection);
+    player.selectStep(0);
+  }
+
+  return (
+    <>
+      <ScrollPage>
+        <SegmentedControl
+          label={t('trace.pillarSelector')}
+          options={DISPLAY_POSITIONS.map(value => ({
+            value,
+            label: t(`terms.position.${value}`),
+          }))}
+          value={position}
+          onChange={value => selectStem({position: value, role: 'stem'})}
+        />
+        {trace ? (
+          <>
+            <StemSelector
+              trace={trace}
+              onSelectRole={value => selectStem({position, role: value})}
+            />
+            <StepCard
+              trace={trace}
+              stepIndex={player.stepIndex}
+              onOpenTerm={player.stopAutoplay}
+            />
+            <StepList
+              stepIds={trace.stepIds}
+              stepIndex={player.stepIndex}
+              onSelectStep={player.selectStep}
+            />
+          </>
+        ) : (
+          <MissingHour clientId={client.id} />
+        )}
+      </ScrollPage>
+      {trace && <PlayerControls player={player} />}
+    </>
+  );
+});
