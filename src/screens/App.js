@@ -1,16 +1,19 @@
 import {reaction} from 'mobx';
 import {observer} from 'mobx-react';
 import {useEffect, useLayoutEffect, useState} from 'react';
+import {ErrorBoundary} from 'react-error-boundary';
 import {I18nextProvider} from 'react-i18next';
 import {StatusBar, useColorScheme} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {AppContext, LanguageContext, useStore} from '../components/app_context';
+import {RecoverableTextContext} from '../components/hooks/use_recoverable_text';
 import ScreenFrame from '../components/layout/screen_frame';
 import LoadStatus from '../components/status/load_status';
 import {createThemedStyles} from '../components/themed_styles';
 import i18n from '../locales/i18n';
 import {createRootStore} from '../stores/Root';
+import CrashRecovery from './crash/CrashRecovery';
 import Welcome from './settings/Welcome';
 import RootStack from './stacks/RootStack';
 
@@ -44,6 +47,7 @@ export default observer(function App({services, nativeComponents}) {
     nativeComponents,
   }));
   const {store} = context;
+  const [recoverableTexts] = useState(() => new Set());
   const isDark = useColorScheme() === 'dark';
   const styles = useStyles();
 
@@ -67,7 +71,13 @@ export default observer(function App({services, nativeComponents}) {
           <GestureHandlerRootView style={styles.root}>
             <SafeAreaProvider initialMetrics={services.initialWindowMetrics}>
               <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
-              <AppContent />
+              <RecoverableTextContext value={recoverableTexts}>
+                <ErrorBoundary
+                  FallbackComponent={CrashRecovery}
+                  onError={error => services.crashReporter.reportError(error)}>
+                  <AppContent />
+                </ErrorBoundary>
+              </RecoverableTextContext>
             </SafeAreaProvider>
           </GestureHandlerRootView>
         </I18nextProvider>
