@@ -5,19 +5,29 @@ import {v4 as createUuid} from 'uuid';
 import appConfig from './app.json';
 import packageManifest from './package.json';
 import AppLifecycle from './src/api/AppLifecycle';
+import Billing from './src/api/Billing';
+import CrashReporter from './src/api/CrashReporter';
 import Dialog from './src/api/Dialog';
 import Storage from './src/api/Storage';
 import Toast from './src/api/Toast';
+import Blur from './src/components/native/blur';
 import ContextMenu from './src/components/native/context_menu';
 import DateTimePicker from './src/components/native/date_time_picker';
 import OptionPicker from './src/components/native/option_picker';
 import Pager from './src/components/native/pager';
 import App from './src/screens/App';
 
+const crashReporter = new CrashReporter();
+crashReporter.installHandlers();
+
+const clock = {now: Date.now};
+
 const services = {
   appLifecycle: new AppLifecycle(),
   appVersion: packageManifest.version,
-  clock: {now: Date.now},
+  billing: new Billing(clock),
+  clock,
+  crashReporter,
   createUuid,
   dialog: new Dialog(),
   getDeviceLocale: () => new Intl.DateTimeFormat().resolvedOptions().locale,
@@ -27,7 +37,13 @@ const services = {
   toast: new Toast(),
 };
 
-const nativeComponents = {ContextMenu, DateTimePicker, OptionPicker, Pager};
+const nativeComponents = {
+  Blur,
+  ContextMenu,
+  DateTimePicker,
+  OptionPicker,
+  Pager,
+};
 
 function PhoneApp() {
   return <App services={services} nativeComponents={nativeComponents} />;

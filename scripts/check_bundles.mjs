@@ -8,6 +8,27 @@ import {getHermesCompilerPath} from './hermes_paths.mjs';
 const OUTPUT_DIRECTORY = 'build/bundles';
 const DEVELOPMENT_PATH_PATTERN =
   /^(dev|__tests__|e2e|benchmarks|node_modules\/react-native-web)\//;
+const PROMISE_IMPORT_PATTERN = /(from |require\()['"]promise['"/]/;
+const KNOWN_PROMISE_IMPORTER_PATTERN =
+  /^node_modules\/(react-native|@react-native-firebase\/crashlytics)\//;
+
+/**
+ * Crashlytics sends the message of any unhandled rejection in the `promise` package, and has no
+ * switch for that. React Native does not use the package on Hermes, and no other module may.
+ */
+function assertNoPromisePackageImport({sources, sourcesContent}) {
+  const importers = sources
+    .filter((source, index) =>
+      PROMISE_IMPORT_PATTERN.test(sourcesContent[index]),
+    )
+    .map(source => relative('.', source))
+    .filter(source => !KNOWN_PROMISE_IMPORTER_PATTERN.test(source));
+  if (importers.length > 0) {
+    throw new Error(
+      `The promise package is imported by ${importers.join(', ')}`,
+    );
+  }
+}
 
 function checkBundle(platform) {
   const bundlePath = `${OUTPUT_DIRECTORY}/${platform}.js`;
@@ -33,8 +54,10 @@ function checkBundle(platform) {
     bundlePath,
   ]);
 
-  const developmentSources = JSON.parse(readFileSync(sourceMapPath))
-    .sources.map(source => relative('.', source))
+  const sourceMap = JSON.parse(readFileSync(sourceMapPath));
+  assertNoPromisePackageImport(sourceMap);
+  const developmentSources = sourceMap.sources
+    .map(source => relative('.', source))
     .filter(source => DEVELOPMENT_PATH_PATTERN.test(source));
   if (developmentSources.length > 0) {
     throw new Error(

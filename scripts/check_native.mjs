@@ -1,5 +1,6 @@
 // Checks what can be checked without Xcode or the Android SDK: that the native sources and
-// project files parse, and that the Xcode project and the files on disk agree.
+// project files parse, that the Xcode project and the files on disk agree, and that both billing
+// modules export each method that JavaScript calls.
 import {execFileSync} from 'node:child_process';
 import {existsSync, readFileSync} from 'node:fs';
 import {extname, join} from 'node:path';
@@ -10,6 +11,12 @@ import {XMLValidator} from 'fast-xml-parser';
 import xcode from 'xcode';
 
 const XCODE_PROJECT_PATH = 'ios/Yohashira.xcodeproj/project.pbxproj';
+const BILLING_EXPORT_PATTERNS = {
+  'ios/Yohashira/StoreBilling.swift': /@objc func (\w+)/g,
+  'ios/Yohashira/StoreBillingBridge.m': /RCT_EXTERN_METHOD\((\w+)/g,
+  'android/app/src/main/java/jp/yohashira/app/StoreBillingModule.kt':
+    /@ReactMethod\s+fun (\w+)/g,
+};
 
 registerDynamicLanguage({kotlin, swift});
 
@@ -56,6 +63,26 @@ function findXcodeProjectErrors(sourcePaths) {
   ];
 }
 
+function listMethodNames(path, pattern) {
+  return Array.from(
+    readFileSync(path, 'utf8').matchAll(pattern),
+    match => match[1],
+  );
+}
+
+function findBillingExportErrors() {
+  const calledNames = listMethodNames(
+    'src/api/Billing.js',
+    /nativeModule\.(\w+)\(/g,
+  );
+  return Object.entries(BILLING_EXPORT_PATTERNS).flatMap(([path, pattern]) => {
+    const exportedNames = listMethodNames(path, pattern);
+    return calledNames
+      .filter(name => !exportedNames.includes(name))
+      .map(name => `${path}: does not export ${name}`);
+  });
+}
+
 const paths = execFileSync(
   'git',
   ['ls-files', '--cached', '--others', '--exclude-standard', 'ios', 'android'],
@@ -69,6 +96,7 @@ const errors = [
     ),
   ),
   ...findXcodeProjectErrors(paths),
+  ...findBillingExportErrors(),
 ];
 
 if (errors.length > 0) {
