@@ -1,4 +1,4 @@
-import {MS_PER_DAY} from '../utils/dates';
+import {MS_PER_DAY, calculateAge} from '../utils/dates';
 import {getCycleIndex, getCyclePillar} from './cycle';
 import {getPolarity} from './elements';
 
@@ -77,4 +77,10 @@ export function findLuckPeriod(chart, age) {
     startAge,
     number,
   );
+}
+
+/** Returns the period of `chart` in force on the date `today`, or null for a future birth. */
+export function findCurrentLuckPeriod(chart, today) {
+  const age = calculateAge(chart.birthDate, today);
+  return age === null ? null : findLuckPeriod(chart, age);
 }

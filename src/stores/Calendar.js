@@ -1,4 +1,5 @@
 import {addDisposer, getEnv, types} from 'mobx-state-tree';
+import {findTermEntry, getTermEntry} from '../bazi/solar_terms';
 import {MS_PER_MINUTE} from '../utils/dates';
 import {toDeviceDate} from '../utils/device_date';
 
@@ -6,6 +7,16 @@ import {toDeviceDate} from '../utils/device_date';
 const Calendar = types
   .model('Calendar')
   .volatile(() => ({now: 0, today: '', timerId: null}))
+  .views(self => ({
+    get termMonthNumber() {
+      return findTermEntry(self.now).monthNumber;
+    },
+
+    /** The entry of the term month in force. It derives from a number, so it changes only monthly. */
+    get termEntry() {
+      return getTermEntry(self.termMonthNumber);
+    },
+  }))
   .actions(self => ({
     afterCreate() {
       self.readClock();

@@ -6,6 +6,7 @@ export default {
     dateWithWeekday: 'EEEE d MMMM y',
     year: 'y',
     monthDay: 'd MMM',
+    monthDayWithWeekday: 'E d MMM',
     shortMonthDay: 'd MMM',
     monthDayTime: 'd\u00A0MMM\u00A0HH:mm',
     weekday: 'E',
@@ -13,6 +14,8 @@ export default {
   birthDate: '{{monthDay}} {{year}}',
   dateTime: '{{date}}, {{time}}',
   age: 'Age {{age}}',
+  ageRange: 'Age {{startAge}}–{{endAge}}',
   minutes: '{{minutes}} min',
   separator: ' · ',
+  sentenceSeparator: ' ',
 };

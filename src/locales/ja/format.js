@@ -6,6 +6,7 @@ export default {
     dateWithWeekday: 'y年M月d日（E）',
     year: 'y年',
     monthDay: 'M月d日',
+    monthDayWithWeekday: 'M月d日（E）',
     shortMonthDay: 'M/d',
     monthDayTime: 'M月d日 HH:mm',
     weekday: 'E',
@@ -13,6 +14,8 @@ export default {
   birthDate: '{{year}}年（{{eraYear}}）{{monthDay}}',
   dateTime: '{{date}} {{time}}',
   age: '{{age}}歳',
+  ageRange: '{{startAge}}〜{{endAge}}歳',
   minutes: '{{minutes}}分',
   separator: '・',
+  sentenceSeparator: '',
 };

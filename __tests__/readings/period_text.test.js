@@ -1,0 +1,84 @@
+import {buildSeededBirths} from '../../dev/samples/births';
+import {calculateChart} from '../../src/bazi/chart';
+import {calculateLuck} from '../../src/bazi/luck';
+import {findTermEntry} from '../../src/bazi/solar_terms';
+import i18n from '../../src/locales/i18n';
+import {buildAnnualDetail} from '../../src/readings/annual_flow';
+import {buildWeekReadings} from '../../src/readings/daily';
+import {buildLuckReadings} from '../../src/readings/luck_periods';
+import {buildMonthlyReadings} from '../../src/readings/monthly';
+import {
+  describeAgeRange,
+  describeLuckStart,
+} from '../../src/readings/period_text';
+import {MS_PER_DAY, toDateString} from '../../src/utils/dates';
+import {buildBirthInput} from '../support/builders';
+
+const births = buildSeededBirths(1000);
+const timedCharts = births.map(birth => calculateChart(birth));
+const untimedCharts = births.map(birth =>
+  calculateChart({...birth, birthTime: null}),
+);
+
+function listReasonKeys({scores}) {
+  return Object.values(scores).flatMap(({reasons}) =>
+    reasons.map(reason => reason.textKey),
+  );
+}
+
+/** Reads each chart on another date and at another age, selected by `chartIndex`. */
+function listTextKeys(chart, chartIndex) {
+  const now = Date.UTC(2027, 0, 8) + chartIndex * MS_PER_DAY;
+  const days = buildWeekReadings(chart, toDateString(now));
+  const periods = buildLuckReadings(chart, toDateString(now));
+  const months = buildMonthlyReadings(chart, findTermEntry(now));
+  const year = buildAnnualDetail(chart, chartIndex % 101);
+  return [
+    ...[...days, ...periods].flatMap(reading => [
+      reading.headlineKey,
+      ...reading.passageKeys,
+    ]),
+    ...months.map(month => month.adviceKey),
+    ...[...days, ...months, year].flatMap(listReasonKeys),
+  ];
+}
+
+const textKeys = [
+  ...new Set([...timedCharts, ...untimedCharts].flatMap(listTextKeys)),
+];
+
+it.each(['ja', 'en'])(
+  'has %s text for every reading of 1,000 births, with and without a time',
+  language => {
+    expect(textKeys.filter(key => !i18n.exists(key, {lng: language}))).toEqual(
+      [],
+    );
+  },
+);
+
+it('relates no year to an unknown hour', () => {
+  const positions = untimedCharts
+    .flatMap(
+      (chart, chartIndex) =>
+        buildAnnualDetail(chart, chartIndex % 101).relations,
+    )
+    .flatMap(relation => relation.positions);
+
+  expect(new Set(positions)).toEqual(
+    new Set(['annual', 'luck', 'year', 'month', 'day']),
+  );
+});
+
+it('describes the direction and start of the luck periods', () => {
+  const luck = calculateLuck(calculateChart(buildBirthInput()));
+
+  expect(describeLuckStart(i18n.getFixedT('ja'), luck)).toBe(
+    '逆行・立運 3歳（3年11か月）',
+  );
+});
+
+it('describes a range of one year as a single age', () => {
+  expect(describeAgeRange(i18n.getFixedT('ja'), {startAge: 0, endAge: 0})).toBe(
+    '0歳',
+  );
+});

@@ -1,0 +1,52 @@
+import {test} from './fixtures';
+
+/** Presses the last button whose name matches `name`, and scrolls it to the top of its page. */
+async function expandRow(page, name) {
+  const row = page.getByRole('button', {name}).last();
+  await row.click();
+  await row.evaluate(element => element.scrollIntoView());
+}
+
+test('today and this week', async ({app, page, captureScreen}) => {
+  await app.launch({clientCount: 8});
+  await app.openClient('沢田', 'today');
+  await captureScreen('today');
+  await app.selectTab('workspace.tabs.week');
+  await captureScreen('week');
+  await expandRow(page, /庚寅/);
+  await captureScreen('week_expanded');
+});
+
+test('monthly', async ({app, page, captureScreen}) => {
+  await app.launch({clientCount: 8, billing: 'pro'});
+  await app.openClient('沢田', 'monthly');
+  await captureScreen('monthly');
+  await expandRow(page, /乙巳/);
+  await captureScreen('monthly_expanded');
+});
+
+test('luck', async ({app, page, captureScreen}) => {
+  await app.launch({clientCount: 8, billing: 'pro'});
+  await app.openClient('沢田', 'luck');
+  await captureScreen('luck');
+  await expandRow(page, /42.*癸丑/);
+  await captureScreen('luck_expanded');
+});
+
+test('a year without a birth time', async ({app, page, captureScreen}) => {
+  await app.launch({clientCount: 8, billing: 'pro'});
+  await app.openClient('𠮷田', 'luck');
+  await page.getByRole('button', {name: /^2027/}).click();
+  await page
+    .getByRole('heading', {name: /^2027/})
+    .evaluate(element => element.scrollIntoView());
+  await captureScreen('luck_year_unknown_time');
+});
+
+test('locked periods', async ({app, captureScreen}) => {
+  await app.launch({clientCount: 8});
+  await app.openClient('𠮷田', 'luck');
+  await captureScreen('luck_locked');
+  await app.selectTab('workspace.tabs.monthly');
+  await captureScreen('monthly_locked');
+});

@@ -1,0 +1,66 @@
+import {useContext} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {rowStyles} from '../../../components/cells/row_styles';
+import Icon from '../../../components/icon';
+import Card from '../../../components/layout/card';
+import Row from '../../../components/layout/row';
+import {ScreenWidthContext} from '../../../components/layout/use_page_padding';
+import AppText from '../../../components/text/app_text';
+import {joinParts} from '../../../locales/formatters';
+import {BEST_MONTH_AXES, findBestMonth} from '../../../readings/monthly';
+import {describeMonthStart} from '../../../readings/period_text';
+import {SPACING} from '../../../theme/metrics';
+
+const MIN_WIDE_SCREEN_WIDTH = 375;
+
+function BestMonth({axis, month}) {
+  const {t} = useTranslation();
+  const title = t(`monthly.best.${axis}`);
+  const start = describeMonthStart(t, month.termEntry);
+  const isNarrow = useContext(ScreenWidthContext) < MIN_WIDE_SCREEN_WIDTH;
+  return (
+    <Card
+      accessible
+      role="group"
+      aria-label={joinParts(t, [title, start])}
+      style={[styles.card, isNarrow && styles.narrowCard]}>
+      <Row gap="xs">
+        <Icon name={axis} size={14} />
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          isCompact
+          style={rowStyles.fill}>
+          {title}
+        </AppText>
+      </Row>
+      <AppText variant={isNarrow ? 'footnote' : 'heading'} isSerif isCompact>
+        {start}
+      </AppText>
+    </Card>
+  );
+}
+
+/** The start of the best of `months` for work, for money and for love. */
+export default function BestMonths({months}) {
+  return (
+    <Row style={styles.cards}>
+      {BEST_MONTH_AXES.map(axis => (
+        <BestMonth key={axis} axis={axis} month={findBestMonth(months, axis)} />
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  cards: {alignItems: 'stretch'},
+  card: {
+    flex: 1,
+    justifyContent: 'space-between',
+    gap: SPACING.xs,
+    padding: SPACING.md,
+    paddingRight: 0,
+  },
+  narrowCard: {paddingLeft: SPACING.sm},
+});

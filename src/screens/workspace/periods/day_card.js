@@ -1,0 +1,92 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {CaptionedTile} from '../../../components/chart/character_tile';
+import Icon from '../../../components/icon';
+import Card from '../../../components/layout/card';
+import Row from '../../../components/layout/row';
+import AppText from '../../../components/text/app_text';
+import {formatDate} from '../../../locales/formatters';
+import {describePassages} from '../../../readings/period_text';
+import {SPACING} from '../../../theme/metrics';
+import PeriodBadges from './period_badges';
+
+const TILE_SIZE = 60;
+
+function LabelledTiles({label, characters}) {
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`${label} ${characters.join('')}`}
+      style={styles.tiles}>
+      <Row gap="xs">
+        {characters.map(character => (
+          <CaptionedTile
+            key={character}
+            character={character}
+            size={TILE_SIZE}
+          />
+        ))}
+      </Row>
+      <AppText variant="caption" color="textSecondary" isCompact>
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+/** The pillar of a day `reading` against `dayMaster`, with its headline and passages. */
+export default function DayCard({dayMaster, reading}) {
+  const {t} = useTranslation();
+  const {pillar, hasStemCombination} = reading;
+  return (
+    <Card>
+      <AppText variant="footnote" color="textSecondary" align="center">
+        {formatDate(t, reading.date, 'dateWithWeekday')}
+      </AppText>
+      <Row justify="center" gap={null} style={styles.comparison}>
+        <LabelledTiles label={t('terms.dayMaster')} characters={[dayMaster]} />
+        <View aria-hidden style={styles.arrow}>
+          {hasStemCombination && (
+            <AppText
+              variant="caption"
+              color="accent"
+              isBold
+              allowFontScaling={false}>
+              {t('today.combines')}
+            </AppText>
+          )}
+          <Icon
+            name="arrowLeftRight"
+            size={28}
+            color={hasStemCombination ? 'accent' : 'textSecondary'}
+          />
+        </View>
+        <LabelledTiles
+          label={t('today.dayPillar')}
+          characters={[pillar.stem, pillar.branch]}
+        />
+      </Row>
+      <AppText variant="title" align="center" role="heading">
+        {t(reading.headlineKey)}
+      </AppText>
+      <PeriodBadges
+        pillar={pillar}
+        relations={reading.relations}
+        justify="center"
+      />
+      <AppText variant="reading">{describePassages(t, reading)}</AppText>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  comparison: {alignItems: 'flex-start'},
+  tiles: {alignItems: 'center', gap: SPACING.xs},
+  arrow: {
+    width: 64,
+    height: TILE_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,81 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {rowStyles} from '../../../components/cells/row_styles';
+import Row from '../../../components/layout/row';
+import AppText from '../../../components/text/app_text';
+import Badge from '../../../components/text/badge';
+import {joinParts} from '../../../locales/formatters';
+import {
+  describeAgeRange,
+  describePassages,
+  describePeriodPillar,
+} from '../../../readings/period_text';
+import ExpandableRow from './expandable_row';
+import PeriodBadges from './period_badges';
+import PillarTiles from './pillar_tiles';
+
+/** One element of buildLuckReadings, which opens to its text. */
+export default function LuckRow({reading}) {
+  const {t} = useTranslation();
+  const {pillar, isCurrent} = reading;
+  const isBeforeStart = reading.number === 0;
+  const ageRange = describeAgeRange(t, reading);
+  const description = isBeforeStart
+    ? t('luck.beforeStart.label')
+    : t(`terms.lifeStage.${pillar.lifeStage}`);
+
+  const summary = (
+    <Row>
+      <AppText
+        variant="footnote"
+        color={isCurrent ? 'accent' : 'text'}
+        isBold={isCurrent}
+        isCompact
+        style={styles.ageRange}>
+        {ageRange}
+      </AppText>
+      <PillarTiles pillar={pillar} />
+      <Row gap="xs" justify="space-between" canWrap style={rowStyles.fill}>
+        <Row gap={null} canWrap style={styles.names}>
+          {!isBeforeStart && (
+            <AppText variant="footnote" isBold isCompact>
+              {t(`terms.tenGod.${pillar.stemTenGod}`)}
+            </AppText>
+          )}
+          <AppText variant="footnote" color="textSecondary" isCompact>
+            {description}
+          </AppText>
+        </Row>
+        {(pillar.isVoid || isCurrent) && (
+          <Row gap="xs" canWrap>
+            {pillar.isVoid && <Badge label={t('terms.void')} />}
+            {isCurrent && <Badge label={t('luck.current')} tone="accent" />}
+          </Row>
+        )}
+      </Row>
+    </Row>
+  );
+
+  return (
+    <ExpandableRow
+      label={joinParts(t, [
+        ageRange,
+        describePeriodPillar(t, pillar),
+        description,
+        pillar.isVoid && t('terms.void'),
+        isCurrent && t('luck.current'),
+      ])}
+      summary={summary}>
+      <AppText variant="heading" role="heading">
+        {t(reading.headlineKey)}
+      </AppText>
+      <PeriodBadges pillar={pillar} />
+      <AppText variant="reading">{describePassages(t, reading)}</AppText>
+    </ExpandableRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  ageRange: {width: 76},
+  names: {columnGap: 6},
+});
