@@ -1,0 +1,151 @@
+// Turns the facts of a reading into text. `t` is the i18next translator.
+import {getElement, getPolarity} from '../bazi/elements';
+import {formatStrength} from '../locales/formatters';
+
+function formatPercent(percent) {
+  return `${percent.toFixed(1)}%`;
+}
+
+/** Returns the name of a board cell, such as 月柱の蔵干. */
+export function describeCell(t, {position, part}) {
+  return t(`basis.cell.${part}`, {position: t(`terms.position.${position}`)});
+}
+
+/** Returns the names of `characters`, an array of stems and branches, such as Snake–Monkey. */
+export function formatCaption(t, characters) {
+  return characters
+    .map(character => t(`terms.character.${character}`))
+    .join('–');
+}
+
+function describeCharacters(t, characters, value) {
+  const caption = formatCaption(t, characters);
+  return {
+    characters: characters.join(''),
+    value: t('basis.captionedValue', {caption, value}),
+  };
+}
+
+function describeLevel(t, {type, value, tenGodGroup, percent}) {
+  const termId = `tenGodGroup.${tenGodGroup}`;
+  return {
+    label: t(`basis.label.${type}`, {group: t(`terms.${termId}`)}),
+    value: `${t(`basis.level.${value}`)} ${formatPercent(percent)}`,
+    termId,
+  };
+}
+
+function describeShare(t, {type, percent}, termId) {
+  return {
+    label: t(`basis.label.${type}`),
+    value: `${t(`terms.${termId}`)} ${formatPercent(percent)}`,
+    termId,
+  };
+}
+
+function describeTerm(t, label, characters, termId) {
+  return {
+    label,
+    ...describeCharacters(t, characters, t(`terms.${termId}`)),
+    termId,
+  };
+}
+
+const FACT_DESCRIBERS = {
+  dayMaster: (t, {stem, cells}) => ({
+    label: describeCell(t, cells[0]),
+    characters: stem,
+    value: t('basis.stemNature', {
+      polarity: t(`terms.polarity.${getPolarity(stem)}`),
+      element: t(`terms.element.${getElement(stem)}`),
+    }),
+    termId: `stem.${stem}`,
+  }),
+  tenGod: (t, {value, stem, cells}) =>
+    describeTerm(t, describeCell(t, cells[0]), [stem], `tenGod.${value}`),
+  unknownTime: t => ({
+    label: t('basis.label.birthTime'),
+    value: t('basis.unknown'),
+  }),
+  lifeStage: (t, {value, branch}) =>
+    describeTerm(t, t('basis.label.lifeStage'), [branch], `lifeStage.${value}`),
+  strength: (t, fact) => ({
+    label: t('basis.label.strength'),
+    value: formatStrength(t, fact),
+    termId: 'dayMaster',
+  }),
+  groupLevel: describeLevel,
+  spouseStarLevel: describeLevel,
+  heaviestGroup: (t, fact) =>
+    describeShare(t, fact, `tenGodGroup.${fact.tenGodGroup}`),
+  heaviestElement: (t, fact) =>
+    describeShare(t, fact, `element.${fact.element}`),
+  lightestElement: (t, fact) =>
+    describeShare(t, fact, `element.${fact.element}`),
+  groupBalance: (t, {independentPercent, institutionalPercent}) => ({
+    label: t('basis.label.groupBalance'),
+    value: t('basis.comparison', {
+      first: formatPercent(independentPercent),
+      second: formatPercent(institutionalPercent),
+    }),
+    termId: 'tenGod',
+  }),
+  branchRelation: (t, {value, position, branches}) => {
+    const label = t(`basis.label.branchRelation.${position}`);
+    return value === 'none'
+      ? {label, value: t('basis.noRelation')}
+      : describeTerm(t, label, branches, `relation.${value}`);
+  },
+  spouseStarPosition: (t, {stem, tenGod, cells: [cell]}) => {
+    if (!cell) {
+      return {label: t('basis.label.spouseStar'), value: t('basis.notShown')};
+    }
+    const label = t('basis.label.spouseStarCell', {
+      cell: describeCell(t, cell),
+    });
+    return describeTerm(t, label, [stem], `tenGod.${tenGod}`);
+  },
+  currentPeriod: (t, {value, period, parameters}) =>
+    describeTerm(
+      t,
+      t(`basis.label.period.${parameters.periodType}`),
+      [period.stem, period.branch],
+      `tenGod.${value}`,
+    ),
+  nextPeriod: (t, {value, period, parameters}) =>
+    describeTerm(
+      t,
+      t('basis.label.period.next', parameters),
+      [period.stem, period.branch],
+      `tenGodGroup.${value}`,
+    ),
+  voidYears: (t, {branches, parameters}) => ({
+    label: t('basis.label.voidYears'),
+    ...describeCharacters(t, branches, t('basis.yearPair', parameters)),
+    termId: 'voidBranches',
+  }),
+};
+
+/**
+ * Returns `{label, value}` for `fact`. Where they apply, it adds `characters`, the stems and
+ * branches read, and `termId`, the glossary entry that explains the value.
+ */
+export function describeFact(t, fact) {
+  return FACT_DESCRIBERS[fact.type](t, fact);
+}
+
+/** Formats `item`, a result of describeFact, such as 月柱の蔵干 庚（偏印）. */
+export function formatBasisItem(t, {label, characters, value}) {
+  return characters
+    ? t('basis.itemWithCharacters', {label, characters, value})
+    : t('basis.item', {label, value});
+}
+
+/** Formats `items`, results of describeFact, as one line that starts with "Basis". */
+export function formatBasisLine(t, items) {
+  return t('basis.line', {
+    items: items
+      .map(item => formatBasisItem(t, item))
+      .join(t('basis.separator')),
+  });
+}
