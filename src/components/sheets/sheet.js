@@ -8,8 +8,11 @@ import Row from '../layout/row';
 import AppText from '../text/app_text';
 import {createThemedStyles} from '../themed_styles';
 
-/** A bottom sheet with a title and a close button. Open it with `ref.current.show()`. */
-export default function Sheet({ref, title, children, ...sheetProps}) {
+/**
+ * A bottom sheet with a title and a close button, and a back button when `onBack` is given. Open
+ * it with `ref.current.show()`.
+ */
+export default function Sheet({ref, title, onBack, children, ...sheetProps}) {
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
   const styles = useStyles();
@@ -21,7 +24,10 @@ export default function Sheet({ref, title, children, ...sheetProps}) {
       containerStyle={styles.container}
       {...sheetProps}>
       <View style={[styles.content, {paddingBottom: insets.bottom}]}>
-        <Row style={styles.header}>
+        <Row gap={null} style={[styles.header, !onBack && styles.inset]}>
+          {onBack && (
+            <IconButton icon="back" label={t('common.back')} onPress={onBack} />
+          )}
           <AppText variant="title" role="heading" style={styles.title}>
             {title}
           </AppText>
@@ -47,6 +53,7 @@ const useStyles = createThemedStyles(colors => ({
     borderTopRightRadius: SPACING.xl,
   },
   content: {flexShrink: 1},
-  header: {padding: SPACING.sm, paddingLeft: SPACING.lg},
+  header: {padding: SPACING.sm},
+  inset: {paddingLeft: SPACING.lg},
   title: {flex: 1},
 }));

@@ -1,1 +1,27 @@
-export default {title: 'Learn'};
+export default {
+  title: 'Learn',
+  search: 'Search terms',
+  helpDescription: 'The tables and rules behind every chart',
+  glossary: 'Glossary',
+  termCount_one: '{{count}} term',
+  termCount_other: '{{count}} terms',
+  termHint: 'Opens its glossary entry',
+  aliases: 'Also: {{aliases}}',
+  related: 'Related terms',
+  category: 'Category',
+  categories: {
+    all: 'All',
+    basics: 'Basics',
+    elements: 'Elements',
+    stems: 'Stems',
+    branches: 'Branches',
+    tenGods: 'Ten gods',
+    chart: 'Chart reading',
+    lifeStages: 'Life stages',
+    relations: 'Relations',
+    luck: 'Luck',
+    calendar: 'Calendar',
+    name: 'Names',
+    schools: 'Schools',
+  },
+};

@@ -1,1 +1,26 @@
-export default {title: '学ぶ'};
+export default {
+  title: '学ぶ',
+  search: '用語・よみ・別名を検索',
+  helpDescription: '命式を出す手順と、もとになる表',
+  glossary: '用語集',
+  termCount: '{{count}}語',
+  termHint: '用語の解説を開きます',
+  aliases: '別名・別表記：{{aliases}}',
+  related: '関連する用語',
+  category: '分類',
+  categories: {
+    all: 'すべて',
+    basics: '基本',
+    elements: '陰陽五行',
+    stems: '十干',
+    branches: '十二支',
+    tenGods: '通変星',
+    chart: '命式の見方',
+    lifeStages: '十二運',
+    relations: '合・冲',
+    luck: '運勢',
+    calendar: '暦と時刻',
+    name: '姓名判断',
+    schools: '流派',
+  },
+};
