@@ -34,7 +34,7 @@ export default observer(function Paywall({route, navigation}) {
   const {feature, nextRoute} = route.params ?? {};
   const {t} = useTranslation();
   const {toast} = useServices();
-  const {isPro} = useStore().subscription;
+  const {isPro, status} = useStore().subscription;
   const isFocused = useIsFocused();
 
   useEffect(() => {
@@ -52,7 +52,7 @@ export default observer(function Paywall({route, navigation}) {
   return (
     <>
       <ScrollPage style={styles.summary} contentStyle={styles.summaryContent}>
-        <VerificationBanner />
+        {status === 'unverified' && <VerificationBanner />}
         <View style={styles.brand}>
           <AppMark size={72} />
           <AppText variant="display" align="center" role="heading">
