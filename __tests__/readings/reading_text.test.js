@@ -14,12 +14,13 @@ import {readTopics} from '../../src/readings/topics';
 const TODAY = '2027-01-08';
 // A text key, a placeholder or a missing value.
 const UNRESOLVED_PATTERN = /[a-z]\.[a-z]|\{\{|\$t|undefined|null|NaN|^$/;
+const NUMBER_PATTERN = /\d[\d.]*/g;
 
-/** Most births share their passages and facts, so each distinct one is translated once. */
+/** Items that differ only in their numbers use the same text, so one of each is enough. */
 function listDistinctItems(records, field) {
   return uniqBy(
     records.flatMap(record => record[field]),
-    item => JSON.stringify(item),
+    item => JSON.stringify(item).replace(NUMBER_PATTERN, ''),
   );
 }
 

@@ -1,11 +1,9 @@
 import {observer} from 'mobx-react';
-import {StyleSheet, View} from 'react-native';
 import {useStore} from '../../components/app_context';
 import ScrollPage from '../../components/layout/scroll_page';
 import ReadingCard from '../../components/readings/reading_card';
 import PaidFeature from '../../components/subscription/paid_feature';
 import {readTopics} from '../../readings/topics';
-import {SPACING} from '../../theme/metrics';
 
 export default observer(function TopicsTab({chart}) {
   const {today} = useStore().calendar;
@@ -21,10 +19,8 @@ export default observer(function TopicsTab({chart}) {
     <ScrollPage>
       {freeCard}
       <PaidFeature feature="topics" isInline>
-        <View style={styles.paidCards}>{paidCards}</View>
+        {paidCards}
       </PaidFeature>
     </ScrollPage>
   );
 });
-
-const styles = StyleSheet.create({paidCards: {gap: SPACING.md}});

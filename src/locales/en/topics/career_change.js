@@ -12,7 +12,7 @@ export default {
   },
   preparation: {
     strong:
-      'You have the stamina for the hard first months of anything new. The risk is deciding on momentum, so before you commit, talk to someone who is not afraid to disagree with you.',
+      'You have the stamina for the hard first months of anything new. The risk is deciding entirely on your own, so before you commit, talk to someone who is not afraid to disagree with you.',
     weak: 'Your surest route is to try the new thing on a small scale before you leave the old. With somewhere to land and someone to consult, you will show what you can really do.',
   },
   trigger: {

@@ -30,7 +30,7 @@ export default {
     directOfficer:
       'You keep your word and your manners with family as you would with anyone. When the list of “shoulds” grows long, it is time to go over the house rules together.',
     indirectResource:
-      'You would sooner devise a way of living than copy the neighbours’. Time lost in your own interests is essential to you; say so before you disappear and no one will take it amiss.',
+      'You would sooner devise a way of living than copy the neighbours’. You also need hours alone with your own interests; say so before you disappear and no one will take it amiss.',
     directResource:
       'What you want from home is peace and the feeling of being understood. Ask for what you need instead of hoping it will be guessed, and care will flow both ways.',
   },

@@ -38,7 +38,7 @@ export default {
       'Because the birth time is unknown, the pillar that speaks of children and juniors has not been read. What follows comes from the nurturing side of your year, month and day pillars.',
   },
   involvement: {
-    low: 'You tend to feel more fondness than you show. Even a brief word to say you have noticed will mean a great deal to someone younger.',
+    low: 'Stepping in at the moments that matter suits you better than constant attendance. A short spell of your undivided attention is enough to show how much you care.',
     medium:
       'You can look after someone without losing your own life in theirs. Let your part change as they grow, and the bond will outlast their need of you.',
     high: 'You have so much to give the young that your own needs can slip to the back. Share the role with other adults and you will bring more ease to it.',

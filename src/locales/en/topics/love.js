@@ -38,9 +38,9 @@ export default {
       'You are naturally affectionate and open up to someone who looks after you. Return each kindness in some small way and the warmth will last.',
   },
   encounters: {
-    low: 'Romance tends to reach you while you are busy with something else. You can miss the signs that someone cares, so give a second thought to small attentions close at hand.',
+    low: 'You are at your most attractive when absorbed in something other than romance. You can miss the signs that someone cares, so give a second thought to small attentions close at hand.',
     medium:
-      'Your chart leaves room for both romance and the rest of life. You need no grand staging, since being known on an ordinary day is what draws someone closer.',
-    high: 'The stars of attraction are plentiful in your chart, so you both notice and get noticed. Settle on two or three things you will not compromise on, and the mood of the moment will not decide for you.',
+      'The stars of attraction are present in good measure, so chances for closeness come up in the normal run of life. You need no grand staging, since being known on an ordinary day is what draws someone closer.',
+    high: 'The stars of attraction are plentiful in your chart, and matters of the heart give your life much of its colour. Settle on two or three things you will not compromise on, and you can enjoy it all without losing your bearings.',
   },
 };

@@ -32,7 +32,7 @@ export default {
     },
   },
   earning: {
-    low: 'When it comes to earning, you tend to leave your work to speak for itself. Writing down what you have done, and raising the subject of payment, can change what you receive.',
+    low: 'When it comes to earning, you tend to put too modest a price on your own work. Writing down what you have done, and raising the subject of payment, can change what you receive.',
     medium:
       'New income is most likely to grow from something you already do well. If people keep asking you for the same favour, take it as a sign that the skill has a price.',
     high: 'You are never short of ideas that could pay. Equipment and preparation can swallow the proceeds, though, so see one through before you begin the next.',

@@ -2,7 +2,7 @@ export default {
   title: 'Parents and family',
   headline: {
     friend: 'An inheritance of independence',
-    robWealth: 'Where you learnt to share',
+    robWealth: 'A lesson in sharing',
     eatingGod: 'A taste for life, handed down',
     hurtingOfficer: 'The one who does it differently',
     indirectWealth: 'A doorway to the wider world',
@@ -16,7 +16,7 @@ export default {
     friend:
       'Your chart suggests that you and your family are cut from the same cloth. The likeness can make you both dig in, yet as equals you understand each other unusually well.',
     robWealth:
-      'Family is where you learn about give and take. Talk early and plainly about who does what for whom, and the ranks will stay closed.',
+      'Family is where you learn about give and take. Talk early and plainly about who does what for whom, and you will stay close.',
     eatingGod:
       'Small pleasures, such as a family recipe or an old game, are what tie you to your origins. A shared meal or a retold story honours that bond better than any formal gesture.',
     hurtingOfficer:
@@ -37,7 +37,7 @@ export default {
   support: {
     low: 'Accepting help does not come naturally, and you tend to manage alone. Bear in mind that, to a relative, being asked a small favour can be welcome news.',
     medium:
-      'You strike a natural balance between leaning and standing alone. As the years change who looks after whom, you should find the adjustment within your reach.',
+      'Help from your elders tends to come when it is needed, without crowding you. As the years change who looks after whom, you should take the change in your stride.',
     high: 'Older people take a close interest in you, at times closer than you would like. Thank them for it, and keep the final say for yourself.',
   },
 };

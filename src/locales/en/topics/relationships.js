@@ -13,7 +13,7 @@ export default {
     earth:
       'People confide in you because you hear them out. Be clear about how much you can do, or you will end up carrying their load along with their secret.',
     metal:
-      'You prefer candour to flattery and never leave a favour unreturned. Give a second chance to someone who struck you badly at first, and you may gain an unlikely ally.',
+      'You prefer candour to flattery and never leave a favour unreturned. Give a second chance to someone who made a poor first impression, and you may gain an unlikely ally.',
     water:
       'You can fall into step with people of any age or background. That can make you hard to read, so tell the ones who matter something about yourself.',
   },

@@ -9,7 +9,7 @@ export default {
   },
   gift: {
     companion:
-      'Your chief gift is being able to start when there is no example to follow. You learn through your own hands, so you improve fastest by trying first and correcting afterwards.',
+      'Your chief gift is being able to start when there is no example to follow. You learn through your own hands, so every fresh attempt leaves you more capable.',
     output:
       'You can take what is in your head and put it into words or work that reaches people. Show it before it feels finished, because each response sharpens your skill.',
     wealth:
@@ -21,7 +21,7 @@ export default {
   },
   reputation: {
     friend:
-      'Others see someone whose opinion does not change with the audience. When a group is wavering, your plain “this is what I think” is what they remember.',
+      'Others see someone whose opinion does not change with the audience. When a group is wavering, a plain “here is what I think” from you can settle it.',
     robWealth:
       'In company, your knack is for getting people fired up. If a goal is too big for one, say it aloud and see who joins you.',
     eatingGod:

@@ -23,7 +23,7 @@ export default {
     friend: `${PERIOD} brings what you want into sharper focus. Take over one thing that others have been doing for you, and it will become a foundation for later.`,
     robWealth: `${PERIOD} brings allies and rivals who enlarge your ambitions. They will also draw on your time and means, so know your limit before you join in.`,
     eatingGod: `${PERIOD} gives you breathing space, and pleasures have room to grow. Something taken up for no useful reason may bear fruit later on.`,
-    hurtingOfficer: `${PERIOD} sharpens your senses, and less gets past you. Put that dissatisfaction into making or practising something, and you will improve by leaps.`,
+    hurtingOfficer: `${PERIOD} sharpens your eye and makes you harder to satisfy. Put that restlessness into making or practising something, and you will improve quickly.`,
     indirectWealth: `${PERIOD} widens your circle and keeps you on the move. Among the many people and chances passing through, look out for the few you will want to keep.`,
     directWealth: `${PERIOD} rewards whatever you keep at. Good daily habits and an orderly base will take you further now than any short cut.`,
     sevenKillings: `${PERIOD} sets you one stretching task after another. Each leaves you stronger, so take them singly and plan your rest as seriously as your effort.`,
@@ -33,11 +33,11 @@ export default {
   },
   nextPeriod: {
     companion:
-      'The next threshold comes at {{age}}, opening ten years about independence and the company of equals. Between now and then, think about what you would like to put your own name to.',
+      'The next threshold comes at {{age}}, opening a decade that turns on independence and the company of equals. Between now and then, think about what you would like to put your own name to.',
     output:
       'From the age of {{age}}, the theme for a decade is expression. Keep hold of whatever moves you in the meantime, as it will be your material.',
     wealth:
-      'The period that begins at {{age}} puts the accent on dealings with people and results you can touch. Ties made before then are likely to bring in the harvest.',
+      'The period that begins at {{age}} centres on dealings with people and on tangible results. Ties made before then are likely to bring in the harvest.',
     officer:
       'At {{age}} you enter ten years shaped by the roles others entrust to you. It is worth working out beforehand which ones you would be glad to accept.',
     resource:

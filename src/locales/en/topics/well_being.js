@@ -18,10 +18,10 @@ export default {
       'With plenty of Water, your thoughts keep flowing even when you sit still. Put them on paper and leave the rest for tomorrow, and your mind can settle.',
   },
   supplement: {
-    wood: 'The element to top up is Wood, which brings a sense of fresh starts. A morning walk among trees, or a plant on the windowsill, helps your appetite for new things return.',
+    wood: 'Your scarcest element is Wood, the source of fresh starts. A morning walk among trees, or a plant on the windowsill, helps your appetite for new things return.',
     fire: 'Fire, which lifts the spirits, is in shorter supply. Daylight and a proper laugh with someone are the simplest kindling.',
     earth:
-      'Earth, the steadying element, is the one to add on purpose. Simply getting up and eating at regular times gives the day something to stand on.',
+      'There is little steadying Earth in your chart, so your routine may drift. Simply getting up and eating at regular times gives the day something to stand on.',
     metal:
       'You have less of Metal, the element of endings, so a closing ritual is useful. Wiping the desk or changing your clothes tells you that the effort is over.',
     water:

@@ -38,6 +38,6 @@ export default {
     low: 'Rank alone is unlikely to get you out of bed. Measure your progress by what you can now do, and you will be more content than any title could make you.',
     medium:
       'You carry responsibility comfortably and can either lead or support. Agree where your part begins and ends before you say yes, and the rest tends to go smoothly.',
-    high: 'Duty tends to find you whether or not you ask for it. When it does, ask for the authority and the extra hands that ought to come with it.',
+    high: 'Duty tends to find you whether or not you go looking for it. When it does, ask for the authority and the extra hands that ought to come with it.',
   },
 };

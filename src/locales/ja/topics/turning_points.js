@@ -17,7 +17,7 @@ export default {
   periodName: {
     current: 'いまの大運',
     first: '最初の大運',
-    beforeStart: '大運が始まるまでの間',
+    beforeStart: '大運に入る前の時期',
   },
   currentPeriod: {
     friend: `${PERIOD}は、「自分はどうしたいのか」がはっきりしてくる流れです。人任せにしていたことをひとつ自分の手で始めると、その先の土台になります。`,
