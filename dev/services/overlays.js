@@ -18,8 +18,15 @@ const updateState = action(changes => Object.assign(state, changes));
 let toastTimerId;
 
 export const dialog = {
-  requestConfirmation: question =>
+  requestChoice: question =>
     new Promise(resolve => updateState({question: {...question, resolve}})),
+  requestConfirmation: ({confirmLabel, isDestructive, ...question}) =>
+    dialog
+      .requestChoice({
+        ...question,
+        options: [{value: true, label: confirmLabel, isDestructive}],
+      })
+      .then(Boolean),
 };
 
 export const toast = {
@@ -33,41 +40,37 @@ export const toast = {
   },
 };
 
-function ConfirmationDialog({
-  title,
-  message,
-  confirmLabel,
-  cancelLabel,
-  isDestructive,
-  resolve,
-}) {
-  function answerQuestion(isConfirmed) {
+function QuestionDialog({title, message, options, cancelLabel, resolve}) {
+  function answerQuestion(value) {
     updateState({question: null});
-    resolve(isConfirmed);
+    resolve(value);
   }
 
   return (
     <ModalCard
       role="alertdialog"
       aria-label={title}
-      onClose={() => answerQuestion(false)}>
+      onClose={() => answerQuestion(null)}>
       <AppText variant="large" isBold>
         {title}
       </AppText>
       <AppText color="textSecondary">{message}</AppText>
-      <Row justify="flex-end">
+      <Row justify="flex-end" canWrap>
         <TextButton
           variant="body"
           label={cancelLabel}
-          onPress={() => answerQuestion(false)}
+          onPress={() => answerQuestion(null)}
         />
-        <TextButton
-          variant="body"
-          label={confirmLabel}
-          color={isDestructive ? 'danger' : 'accent'}
-          isBold
-          onPress={() => answerQuestion(true)}
-        />
+        {options.map(({value, label, isDestructive}) => (
+          <TextButton
+            key={label}
+            variant="body"
+            label={label}
+            color={isDestructive ? 'danger' : 'accent'}
+            isBold
+            onPress={() => answerQuestion(value)}
+          />
+        ))}
       </Row>
     </ModalCard>
   );
@@ -77,7 +80,7 @@ function ConfirmationDialog({
 export default observer(function Overlays() {
   return (
     <>
-      {state.question && <ConfirmationDialog {...state.question} />}
+      {state.question && <QuestionDialog {...state.question} />}
       {state.toastMessage && (
         <Card role="status" style={styles.toast}>
           <AppText variant="footnote">{state.toastMessage}</AppText>

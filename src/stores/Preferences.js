@@ -1,6 +1,7 @@
-import {applySnapshot, flow, getEnv, getSnapshot, types} from 'mobx-state-tree';
+import {getEnv, types} from 'mobx-state-tree';
 import {LANGUAGES, resolveLanguage} from '../locales/languages';
 import {CLIENT_SORT_ORDERS} from '../utils/client_order';
+import {createSingleRecordActions} from './single_record_actions';
 
 /** Choices that belong to this installation. */
 const Preferences = types
@@ -19,19 +20,6 @@ const Preferences = types
       );
     },
   }))
-  .actions(self => ({
-    load: flow(function* () {
-      const preferences = yield getEnv(self).database.readRecord('preferences');
-      applySnapshot(self, preferences ?? {});
-    }),
-
-    update(changes) {
-      Object.assign(self, changes);
-      return getEnv(self).database.autosaveRecord(
-        'preferences',
-        getSnapshot(self),
-      );
-    },
-  }));
+  .actions(self => createSingleRecordActions(self, 'preferences'));
 
 export default Preferences;

@@ -18,6 +18,11 @@ export default {
     message: 'Try a shorter or different word.',
     showAll: 'Show all',
   },
+  exportDestination: {
+    title: 'Export to',
+    share: 'Share',
+    save: 'Save to device',
+  },
   discard: {
     title: 'Discard changes?',
     message: 'What you entered will not be saved.',

@@ -18,6 +18,11 @@ export default {
     message: '言葉を短くするか、別の言葉でお試しください。',
     showAll: 'すべて表示',
   },
+  exportDestination: {
+    title: '書き出し先',
+    share: '共有する',
+    save: '端末に保存',
+  },
   discard: {
     title: '変更を破棄しますか？',
     message: '入力した内容は保存されません。',
