@@ -24,6 +24,7 @@ it.each([
   ['46534', '知名町', 'ちなちょう', 'China-cho'],
   ['29203', '大和郡山市', 'やまとこおりやまし', 'Yamatokoriyama-shi'],
   ['12218', '勝浦市', 'かつうらし', 'Katsuura-shi'],
+  ['01361', '江差町', 'えさしちょう', 'Esashi-cho (江差町)'],
   ['13401', '八丈町', 'はちじょうまち', 'Hachijo-machi'],
 ])('names %s %s', (code, name, kana, romanizedName) => {
   expect(getPlace(code)).toMatchObject({name, kana, romanizedName});

@@ -44,6 +44,17 @@ it.each([
   expect(context.listStoredBodies()).toEqual(['メモ']);
 });
 
+it('saves while typing never pauses', async () => {
+  const {noteDraft, listStoredBodies} = await typeNote('あ');
+
+  for (let keystrokeCount = 0; keystrokeCount < 25; keystrokeCount++) {
+    noteDraft.setText(`${noteDraft.text}あ`);
+    await advanceTime(500);
+  }
+
+  expect(listStoredBodies()).toHaveLength(1);
+});
+
 it('drops a note that is emptied', async () => {
   const {noteDraft, listStoredBodies} = await typeNote('メモ');
   await noteDraft.save();

@@ -8,6 +8,7 @@ it.each([
   ['half-width katakana', 'ｻﾜﾀﾞ', 'さわだ'],
   ['a separate voicing mark', 'さわた\u3099', 'さわだ'],
   ['an old form', '渡邊', '渡辺'],
+  ['variants outside the old-form pairs', '淸舘渕峯凜', '清館淵峰凛'],
   ['a variant', '髙橋', '高橋'],
   ['the forms of 斉', '斎齋齊', '斉斉斉'],
   ['a supplementary variant', '𠮷田', '吉田'],

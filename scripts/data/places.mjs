@@ -15,6 +15,16 @@ function buildPlace({code, name, kana, romanizedName}, longitude) {
   };
 }
 
+/** 江差町 and 枝幸町 are both Esashi-cho, and ten minutes of solar time apart. */
+function disambiguateRomanizedName(place, index, places) {
+  const hasHomophone = places.some(
+    other => other !== place && other.romanizedName === place.romanizedName,
+  );
+  return hasHomophone
+    ? {...place, romanizedName: `${place.romanizedName} (${place.name})`}
+    : place;
+}
+
 function buildPrefecturePlaces(prefecture, municipalities) {
   const places = municipalities
     .filter(({code}) => code.startsWith(prefecture.code))
@@ -24,6 +34,7 @@ function buildPrefecturePlaces(prefecture, municipalities) {
         buildPlace(names, longitude),
       );
     })
+    .map(disambiguateRomanizedName)
     .sort((first, second) => first.code - second.code);
   const capital =
     places.find(({code}) => code === CAPITAL_CODES[prefecture.code]) ??

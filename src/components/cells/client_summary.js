@@ -1,14 +1,10 @@
 import {observer} from 'mobx-react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {
-  formatAge,
-  formatDate,
-  formatFullName,
-  joinParts,
-} from '../../locales/formatters';
+import {formatAge, formatDate, formatFullName} from '../../locales/formatters';
 import {useStore} from '../app_context';
 import CharacterTile from '../chart/character_tile';
+import Row from '../layout/row';
 import AppText from '../text/app_text';
 import {rowStyles} from './row_styles';
 
@@ -16,6 +12,7 @@ import {rowStyles} from './row_styles';
 export default observer(function ClientSummary({client}) {
   const {t} = useTranslation();
   const store = useStore();
+  const age = formatAge(t, client.birthDate, store.calendar.today);
   return (
     <>
       <CharacterTile
@@ -31,12 +28,15 @@ export default observer(function ClientSummary({client}) {
               color="textSecondary">{`  ${client.familyNameKana}`}</AppText>
           )}
         </AppText>
-        <AppText variant="footnote" color="textSecondary">
-          {joinParts(t, [
-            formatDate(t, client.birthDate),
-            formatAge(t, client.birthDate, store.calendar.today),
-          ])}
-        </AppText>
+        <Row gap={null} canWrap>
+          <AppText variant="footnote" color="textSecondary">
+            {formatDate(t, client.birthDate)}
+            {age && t('format.separator')}
+          </AppText>
+          <AppText variant="footnote" color="textSecondary">
+            {age}
+          </AppText>
+        </Row>
       </View>
     </>
   );

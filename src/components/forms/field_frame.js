@@ -71,7 +71,7 @@ export function PickerRow({
         <AppText
           color={valueText ? 'text' : 'textSecondary'}
           align="right"
-          style={styles.value}>
+          style={styles.pickedValue}>
           {text}
         </AppText>
         <Icon name={isOpen ? 'chevronDown' : 'chevronRight'} size={16} />
@@ -92,5 +92,6 @@ const styles = StyleSheet.create({
   },
   label: {maxWidth: '60%', flexShrink: 1},
   value: {flex: 1},
+  pickedValue: {flex: 1, paddingVertical: SPACING.xs},
   error: {paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md},
 });

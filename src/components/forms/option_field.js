@@ -3,6 +3,7 @@ import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 import {useNativeComponents} from '../app_context';
+import {RevealOnExpand} from '../layout/scroll_page';
 import {PickerRow} from './field_frame';
 
 /** Chooses one of `options`, each `{value, label}` with a string value. Unset is null. */
@@ -40,14 +41,16 @@ export default function OptionField({
           setIsOpen(!isOpen);
         }}
       />
-      <OptionPicker
-        label={label}
-        isOpen={isOpen}
-        options={[{value: '', label: t('common.notSelected')}, ...options]}
-        value={field.value ?? ''}
-        onChange={selectValue}
-        onClose={() => setIsOpen(false)}
-      />
+      <RevealOnExpand>
+        <OptionPicker
+          label={label}
+          isOpen={isOpen}
+          options={[{value: '', label: t('common.notSelected')}, ...options]}
+          value={field.value ?? ''}
+          onChange={selectValue}
+          onClose={() => setIsOpen(false)}
+        />
+      </RevealOnExpand>
     </>
   );
 }

@@ -1,4 +1,4 @@
-import {debounce} from 'es-toolkit/function/debounce';
+import debounce from 'es-toolkit/compat/debounce';
 import {reaction} from 'mobx';
 import {addDisposer, getEnv, getParent, getRoot, types} from 'mobx-state-tree';
 import {MAX_NOTE_LENGTH} from '../../storage/schemas/note';
@@ -8,6 +8,8 @@ import {isBlank, isWithinLength} from '../../utils/text';
 import {createTimestamp} from '../timestamp';
 
 const AUTOSAVE_DELAY_MS = 1000;
+// Bounds what a crash can lose while typing or dictation never pauses.
+const MAX_AUTOSAVE_DELAY_MS = 10000;
 // After midnight, a note that is still being typed stays in the editor until this long a pause.
 const ROLLOVER_IDLE_MS = 5 * MS_PER_MINUTE;
 
@@ -65,7 +67,9 @@ const NoteDraft = types
   }))
   .actions(self => {
     const {clock, createUuid, database} = getEnv(self);
-    const scheduleSave = debounce(() => self.save(), AUTOSAVE_DELAY_MS);
+    const scheduleSave = debounce(() => self.save(), AUTOSAVE_DELAY_MS, {
+      maxWait: MAX_AUTOSAVE_DELAY_MS,
+    });
 
     return {
       afterAttach() {
