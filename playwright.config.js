@@ -15,7 +15,11 @@ module.exports = defineConfig({
     viewport: {width: 390, height: 844},
     timezoneId: 'Asia/Tokyo',
     actionTimeout: 45000,
-    launchOptions: {executablePath: findChromium()},
+    // An emulated GPU is several times slower than none.
+    launchOptions: {
+      executablePath: findChromium(),
+      args: ['--disable-gpu', '--disable-software-rasterizer'],
+    },
   },
   webServer: {
     command: `npm run dev -- --host 127.0.0.1 --port ${port} --strictPort`,

@@ -22,6 +22,13 @@ export default defineConfig(({mode}) => ({
     alias: {'react-native': 'react-native-web'},
     extensions: EXTENSIONS,
   },
+  build: {
+    outDir: '../build/preview',
+    emptyOutDir: true,
+    minify: false,
+    reportCompressedSize: false,
+    rolldownOptions: {moduleTypes: {'.js': 'jsx'}},
+  },
   optimizeDeps: {
     include: ['react/jsx-runtime'],
     rolldownOptions: {
