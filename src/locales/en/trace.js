@@ -74,7 +74,7 @@ export default {
       title: 'Count the days into the term',
       body: {
         threePart:
-          'A branch holds stems that take turns through the month, so first count the days since the solar term began. A birth on the entry date itself counts as day 1.',
+          'A branch holds stems that take turns through the month, so first count the days that have passed since the solar term began. The count is never less than 1.',
         twentyEight:
           'A branch can hold stems that take turns through the month, so first count the days of the solar term. This table starts with the entry date as day 1.',
         mainOnly:

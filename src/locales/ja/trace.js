@@ -54,15 +54,15 @@ export default {
     controls: '{{source}}は{{target}}を抑える',
   },
   cycle: {
-    generates: '相生は、木→火→土→金→水→木の順にめぐります。',
-    controls: '相剋は、木→土→水→火→金→木の順にめぐります。',
+    generates: '相生は木→火→土→金→水→木の順です。',
+    controls: '相剋は木→土→水→火→金→木の順です。',
   },
   steps: {
     dayCount: {
       title: '節入りからの日数を数える',
       body: {
         threePart:
-          '地支の中には干が隠れていて、ひと月の間に交代します。まず節入りから何日たったかを数えます。節入り当日の生まれも1日目とします。',
+          '地支の中には干が隠れていて、ひと月の間に交代します。節入りの翌日を1日目として数えます（当日の生まれも1日目とします）。',
         twentyEight:
           '地支の中には干が隠れていて、多くはひと月の間に交代します。まず節入りからの日数を数えます。二十八元では、節入りの日を1日目として数え始めます。',
         mainOnly:
@@ -99,10 +99,10 @@ export default {
       title: '五行の関係をみる',
       body: {
         companion: '日主と同じ五行は「比劫」です。',
-        output: '日主が生じる五行は「食傷」です。$t(trace.cycle.generates)',
-        wealth: '日主が抑える五行は「財星」です。$t(trace.cycle.controls)',
-        officer: '日主を抑える五行は「官星」です。$t(trace.cycle.controls)',
-        resource: '日主を生じる五行は「印星」です。$t(trace.cycle.generates)',
+        output: '日主が生じる五行は「食傷」です。\n$t(trace.cycle.generates)',
+        wealth: '日主が抑える五行は「財星」です。\n$t(trace.cycle.controls)',
+        officer: '日主を抑える五行は「官星」です。\n$t(trace.cycle.controls)',
+        resource: '日主を生じる五行は「印星」です。\n$t(trace.cycle.generates)',
       },
     },
     polarity: {

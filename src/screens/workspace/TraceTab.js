@@ -1,5 +1,5 @@
 import {observer} from 'mobx-react';
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {DISPLAY_POSITIONS} from '../../bazi/cycle';
 import SegmentedControl from '../../components/controls/segmented_control';
@@ -19,6 +19,7 @@ export default observer(function TraceTab({client, chart, isActive}) {
     role: 'stem',
   });
   const trace = chart.pillars[position] && buildTrace(chart, position, role);
+  const scrollRef = useRef(null);
   const player = useStepPlayer(trace, isActive);
 
   function selectStem(selection) {
@@ -26,9 +27,15 @@ export default observer(function TraceTab({client, chart, isActive}) {
     player.selectStep(0);
   }
 
+  // The list can be scrolled so far that the step's card is out of view.
+  function showListedStep(stepIndex) {
+    player.selectStep(stepIndex);
+    scrollRef.current.scrollTo({y: 0, animated: false});
+  }
+
   return (
     <>
-      <ScrollPage>
+      <ScrollPage ref={scrollRef}>
         <SegmentedControl
           label={t('trace.pillarSelector')}
           options={DISPLAY_POSITIONS.map(value => ({
@@ -52,7 +59,7 @@ export default observer(function TraceTab({client, chart, isActive}) {
             <StepList
               stepIds={trace.stepIds}
               stepIndex={player.stepIndex}
-              onSelectStep={player.selectStep}
+              onSelectStep={showListedStep}
             />
           </>
         ) : (
