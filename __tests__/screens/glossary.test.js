@@ -4,11 +4,13 @@ import {
   enterText,
   launchApp,
   layOutSheet,
+  openClient,
   pressButton,
   pressControl,
   pressElement,
   sortListRows,
 } from '../support/app';
+import {buildClient} from '../support/builders';
 
 function getFirstRow() {
   return sortListRows(screen.getAllByTestId('term-row'))[0];
@@ -88,4 +90,46 @@ describe('the Learn tab', () => {
 
     expect(getSheetTitle()).toHaveTextContent('Pillar');
   });
+});
+
+describe('the chart board', () => {
+  beforeEach(async () => {
+    await launchApp({records: {client: [buildClient()]}});
+    await openClient('沢田');
+  });
+
+  it.each([
+    ['Month', 'Month pillar'],
+    ['Seven Killings', 'Seven Killings'],
+    ['Day master', 'Day master'],
+    ['Tomb', 'Tomb'],
+    ['Ten god', 'Ten gods'],
+    ['Stem', 'Heavenly stem'],
+    ['Branch', 'Earthly branch'],
+    ['Hidden', 'Hidden stems'],
+    ['Stage', 'Life stages'],
+    ['Weak 26%', 'Weak'],
+    ['Void branches', 'Void branches'],
+    [/^Start of Summer/, 'Start of Summer'],
+    [/^Punishment/, 'Punishment'],
+  ])('opens the entry of %s', async (buttonName, expectedTitle) => {
+    await openTerm(buttonName);
+
+    expect(getSheetTitle()).toHaveTextContent(expectedTitle);
+  });
+
+  it.each([
+    [/^Stem 壬/, 'Yang Water'],
+    [/^Branch 申/, 'Monkey'],
+    [/^庚/, 'Yang Metal'],
+  ])(
+    'opens the entry of %s in the expanded pillar',
+    async (buttonName, expectedTitle) => {
+      await pressButton(/^Day pillar 壬申/);
+
+      await openTerm(buttonName);
+
+      expect(getSheetTitle()).toHaveTextContent(expectedTitle);
+    },
+  );
 });

@@ -1,16 +1,33 @@
 import {StyleSheet, View} from 'react-native';
+import {MIN_TARGET_SIZE} from '../../theme/metrics';
+import TermButton, {INLINE_HIT_SLOP} from '../glossary/term_button';
 import Row from '../layout/row';
 import AppText from '../text/app_text';
 import {rowStyles} from './row_styles';
 
-/** A read-only row: `label`, its value as `children`, and an optional `detail` line. */
-export default function FactRow({label, detail, children}) {
+/**
+ * A read-only row: `label`, its value as `children`, and an optional `detail` line. With a
+ * `termId`, the label opens that glossary entry.
+ */
+export default function FactRow({label, termId, detail, children}) {
+  const labelText = (
+    <AppText variant="footnote" color="textSecondary">
+      {label}
+    </AppText>
+  );
   return (
     <View style={rowStyles.stack}>
       <Row gap="md">
-        <AppText variant="footnote" color="textSecondary" style={styles.label}>
-          {label}
-        </AppText>
+        {termId ? (
+          <TermButton
+            termId={termId}
+            hitSlop={INLINE_HIT_SLOP}
+            style={[styles.label, styles.target]}>
+            {labelText}
+          </TermButton>
+        ) : (
+          <View style={styles.label}>{labelText}</View>
+        )}
         <Row justify="flex-end" canWrap style={rowStyles.fill}>
           {children}
         </Row>
@@ -24,4 +41,7 @@ export default function FactRow({label, detail, children}) {
   );
 }
 
-const styles = StyleSheet.create({label: {maxWidth: '45%'}});
+const styles = StyleSheet.create({
+  label: {maxWidth: '45%'},
+  target: {minWidth: MIN_TARGET_SIZE},
+});

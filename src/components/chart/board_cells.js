@@ -3,10 +3,18 @@ import {View} from 'react-native';
 import {joinParts} from '../../locales/formatters';
 import {RADII, SPACING} from '../../theme/metrics';
 import Touchable from '../controls/touchable';
+import TermButton from '../glossary/term_button';
 import Row from '../layout/row';
 import AppText from '../text/app_text';
+import Badge from '../text/badge';
 import {createThemedStyles} from '../themed_styles';
 import CharacterTile, {CaptionedTile} from './character_tile';
+
+/** A TermButton that fills its cell. Cells touch, so a hit slop would take a neighbour's taps. */
+export function TermCell(buttonProps) {
+  const styles = useStyles();
+  return <TermButton style={styles.termCell} {...buttonProps} />;
+}
 
 /** A null `tenGod` marks the day master. */
 export function TenGodCell({tenGod}) {
@@ -14,16 +22,20 @@ export function TenGodCell({tenGod}) {
   const styles = useStyles();
   const name = tenGod ? t(`terms.tenGod.${tenGod}`) : t('terms.dayMaster');
   return (
-    <View style={!tenGod && styles.dayMaster}>
-      <AppText
-        variant="caption"
-        color={tenGod ? 'text' : 'accent'}
-        align="center"
-        isBold
-        isCompact>
-        {name.replace(' ', '\n')}
-      </AppText>
-    </View>
+    <TermCell
+      termId={tenGod ? `tenGod.${tenGod}` : 'dayMaster'}
+      aria-label={name}>
+      <View style={!tenGod && styles.dayMaster}>
+        <AppText
+          variant="caption"
+          color={tenGod ? 'text' : 'accent'}
+          align="center"
+          isBold
+          isCompact>
+          {name.replace(' ', '\n')}
+        </AppText>
+      </View>
+    </TermCell>
   );
 }
 
@@ -65,48 +77,66 @@ export function HiddenStemsCell({pillar}) {
   const styles = useStyles();
   const stems = pillar.hiddenStems.map(part => part.stem);
   return (
-    <Row
-      accessible
-      role="img"
+    <TermCell
+      termId={`stem.${pillar.activeHiddenStem}`}
       aria-label={t('board.hiddenStemsLabel', {
         stems: joinParts(t, stems),
         activeStem: pillar.activeHiddenStem,
-      })}
-      style={styles.hiddenStems}>
-      {stems.map(stem =>
-        stem === pillar.activeHiddenStem ? (
-          <CharacterTile key={stem} character={stem} size={24} />
-        ) : (
-          <AppText
-            key={stem}
-            variant="footnote"
-            color="textSecondary"
-            isSerif
-            allowFontScaling={false}>
-            {stem}
-          </AppText>
-        ),
-      )}
-    </Row>
+      })}>
+      <Row style={styles.hiddenStems}>
+        {stems.map(stem =>
+          stem === pillar.activeHiddenStem ? (
+            <CharacterTile key={stem} character={stem} size={24} />
+          ) : (
+            <AppText
+              key={stem}
+              variant="footnote"
+              color="textSecondary"
+              isSerif
+              allowFontScaling={false}>
+              {stem}
+            </AppText>
+          ),
+        )}
+      </Row>
+    </TermCell>
   );
 }
 
 export function LifeStageCell({pillar}) {
   const {t} = useTranslation();
   return (
-    <AppText variant="caption" align="center" isCompact>
-      {t(`terms.lifeStage.${pillar.lifeStage}`)}
-    </AppText>
+    <TermCell termId={`lifeStage.${pillar.lifeStage}`}>
+      <AppText variant="caption" align="center" isCompact>
+        {t(`terms.lifeStage.${pillar.lifeStage}`)}
+      </AppText>
+    </TermCell>
+  );
+}
+
+export function VoidCell() {
+  const {t} = useTranslation();
+  return (
+    <TermCell termId="voidBranches">
+      <Badge label={t('terms.void')} />
+    </TermCell>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
+  termCell: {
+    flexGrow: 1,
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingVertical: 2,
+  },
   dayMaster: {
     paddingHorizontal: SPACING.sm,
     paddingVertical: 3,
     borderRadius: RADII.control,
     backgroundColor: colors.accentTint,
   },
-  tiles: {gap: 6},
+  tiles: {gap: 6, paddingVertical: 2},
   hiddenStems: {gap: 1},
 }));

@@ -4,32 +4,37 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {DISPLAY_POSITIONS} from '../../bazi/cycle';
 import {SPACING} from '../../theme/metrics';
+import TermButton from '../glossary/term_button';
 import Card from '../layout/card';
 import {ScreenWidthContext} from '../layout/use_page_padding';
 import AppText from '../text/app_text';
-import Badge from '../text/badge';
 import {
   HiddenStemsCell,
   LifeStageCell,
   PillarCell,
   TenGodCell,
+  TermCell,
+  VoidCell,
 } from './board_cells';
 import {MISSING_VALUE} from './character_tile';
 
 const TILE_SIZE = {min: 48, max: 72, screenWidthRatio: 0.15};
 
-function BoardRow({labels = [], renderCell}) {
+/** Each of `rowNames` is both a key of `board.rows` and a glossary id. */
+function BoardRow({rowNames = [], renderCell}) {
+  const {t} = useTranslation();
   return (
     <View style={styles.row}>
       <View style={styles.labels}>
-        {labels.map(label => (
-          <AppText
-            key={label}
-            variant="caption"
-            color="textSecondary"
-            allowFontScaling={false}>
-            {label}
-          </AppText>
+        {rowNames.map(rowName => (
+          <TermButton key={rowName} termId={rowName} style={styles.label}>
+            <AppText
+              variant="caption"
+              color="textSecondary"
+              allowFontScaling={false}>
+              {t(`board.rows.${rowName}`)}
+            </AppText>
+          </TermButton>
         ))}
       </View>
       {DISPLAY_POSITIONS.map(position => (
@@ -59,7 +64,7 @@ export default function ChartBoard({chart, expandedPosition, onPressPillar}) {
 
   const renderPillarRow = (rowName, renderPillar) => (
     <BoardRow
-      labels={[t(`board.rows.${rowName}`)]}
+      rowNames={[rowName]}
       renderCell={position =>
         pillars[position] ? (
           renderPillar(pillars[position])
@@ -76,16 +81,18 @@ export default function ChartBoard({chart, expandedPosition, onPressPillar}) {
     <Card style={styles.card}>
       <BoardRow
         renderCell={position => (
-          <AppText variant="caption" color="textSecondary" isCompact>
-            {t(`terms.position.${position}`)}
-          </AppText>
+          <TermCell termId={`pillar.${position}`}>
+            <AppText variant="caption" color="textSecondary" isCompact>
+              {t(`terms.position.${position}`)}
+            </AppText>
+          </TermCell>
         )}
       />
       {renderPillarRow('tenGod', pillar => (
         <TenGodCell tenGod={pillar.stemTenGod} />
       ))}
       <BoardRow
-        labels={[t('board.rows.stem'), t('board.rows.branch')]}
+        rowNames={['stem', 'branch']}
         renderCell={position => (
           <PillarCell
             pillar={pillars[position]}
@@ -108,9 +115,7 @@ export default function ChartBoard({chart, expandedPosition, onPressPillar}) {
           ))}
           {hasVoidPillar && (
             <BoardRow
-              renderCell={position =>
-                pillars[position]?.isVoid && <Badge label={t('terms.void')} />
-              }
+              renderCell={position => pillars[position]?.isVoid && <VoidCell />}
             />
           )}
         </>
@@ -121,12 +126,12 @@ export default function ChartBoard({chart, expandedPosition, onPressPillar}) {
 
 const styles = StyleSheet.create({
   card: {
-    gap: SPACING.xs,
     paddingLeft: SPACING.md,
     paddingRight: SPACING.xs,
-    paddingVertical: SPACING.md,
+    paddingVertical: SPACING.sm,
   },
-  row: {flexDirection: 'row', minHeight: 26},
-  labels: {width: 46, justifyContent: 'space-around'},
+  row: {flexDirection: 'row', minHeight: 32},
+  labels: {width: 46},
+  label: {flexGrow: 1, justifyContent: 'center'},
   cell: {flex: 1, alignItems: 'center', justifyContent: 'center'},
 });

@@ -1,14 +1,17 @@
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 import {SheetManager} from 'react-native-actions-sheet';
-import {SPACING} from '../../theme/metrics';
+import {MIN_TARGET_SIZE, SPACING} from '../../theme/metrics';
+import {TEXT_VARIANTS} from '../../theme/typography';
 import Touchable from '../controls/touchable';
 import {TERM_SHEET_ID} from './term_sheet';
 
-/** Extends one line of text, or a badge, to the height of a full touch target. */
+const VERTICAL_SLOP = (MIN_TARGET_SIZE - TEXT_VARIANTS.footnote.lineHeight) / 2;
+
+/** Extends one line of text to the height of a full touch target. */
 export const INLINE_HIT_SLOP = {
-  top: SPACING.md,
-  bottom: SPACING.md,
+  top: VERTICAL_SLOP,
+  bottom: VERTICAL_SLOP,
   left: SPACING.xs,
   right: SPACING.xs,
 };

@@ -6,10 +6,13 @@ export default {
     hiddenStems: 'Hidden',
     lifeStage: 'Stage',
   },
+  tapHint: 'Tap a pillar to open it, or a term for its meaning',
   pillarHint: 'Shows or hides its hidden stems and the five-element diagram',
   unknownHour: 'No hour pillar: the birth time is unknown',
   hiddenStemsLabel: 'Hidden stems {{stems}}. The active one is {{activeStem}}',
   detail: {
+    stemDescription: '{{polarity}} {{element}}',
+    branchDescription: '{{name}}, {{polarity}}\u00A0{{element}}',
     title: 'Hidden stems of {{characters}}',
     dayCount: 'Day {{dayCount}} of the term',
     dayRange: '{{role}}\ndays {{firstDay}}–{{lastDay}}',

@@ -6,10 +6,13 @@ export default {
     hiddenStems: '蔵干',
     lifeStage: '十二運',
   },
+  tapHint: '柱をタップで詳細、用語をタップで解説',
   pillarHint: '蔵干と五行の図を開閉します',
   unknownHour: '時柱なし（出生時刻が不明）',
   hiddenStemsLabel: '蔵干 {{stems}}。用いるのは{{activeStem}}',
   detail: {
+    stemDescription: '{{polarity}}の{{element}}',
+    branchDescription: '{{polarity}}の{{element}}',
     title: '{{pillar}} {{characters}} の蔵干',
     dayCount: '節入りから{{dayCount}}日目',
     dayRange: '{{role}} {{firstDay}}–{{lastDay}}日',

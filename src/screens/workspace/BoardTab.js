@@ -5,6 +5,7 @@ import ChartBoard from '../../components/chart/chart_board';
 import FadeIn from '../../components/layout/fade_in';
 import ScrollPage from '../../components/layout/scroll_page';
 import Banner from '../../components/status/banner';
+import AppText from '../../components/text/app_text';
 import {describeBoundaryNotices} from '../../readings/chart_conditions';
 import ChartFacts from './board/chart_facts';
 import PillarDetail from './board/pillar_detail';
@@ -25,10 +26,14 @@ export default observer(function BoardTab({client, chart}) {
           setSelectedPosition(position === selectedPosition ? null : position)
         }
       />
-      {expandedPillar && (
+      {expandedPillar ? (
         <FadeIn>
           <PillarDetail chart={chart} pillar={expandedPillar} />
         </FadeIn>
+      ) : (
+        <AppText variant="caption" color="textSecondary" align="center">
+          {t('board.tapHint')}
+        </AppText>
       )}
       {describeBoundaryNotices(t, chart).map(message => (
         <Banner key={message} message={message} />

@@ -4,6 +4,9 @@ import {useLanguage} from '../../../components/app_context';
 import FactRow from '../../../components/cells/fact_row';
 import {rowStyles} from '../../../components/cells/row_styles';
 import RelationBadge from '../../../components/chart/relation_badge';
+import TermButton, {
+  INLINE_HIT_SLOP,
+} from '../../../components/glossary/term_button';
 import {CardList} from '../../../components/layout/card';
 import AppText from '../../../components/text/app_text';
 import Badge from '../../../components/text/badge';
@@ -14,6 +17,10 @@ import {
   describeTermEntry,
   describeTimeCorrection,
 } from '../../../readings/chart_conditions';
+import {SPACING} from '../../../theme/metrics';
+
+// Badges wrap, so the slop is no larger than the gap between their lines.
+const BADGE_HIT_SLOP = {top: SPACING.sm, bottom: SPACING.sm};
 
 function getRelationKey({type, characters}) {
   return type + [...characters].sort().join('');
@@ -25,6 +32,7 @@ function SolarTimeRow({chart, client}) {
     return (
       <FactRow
         label={t('board.solarTime.label')}
+        termId="solarTime"
         detail={t('board.solarTime.unknownTime')}>
         <AppText>{t('board.solarTime.notApplied')}</AppText>
       </FactRow>
@@ -33,6 +41,7 @@ function SolarTimeRow({chart, client}) {
   return (
     <FactRow
       label={t('board.solarTime.label')}
+      termId="solarTime"
       detail={describeTimeCorrection(t, chart, client)}>
       <AppText align="right" style={rowStyles.fill}>
         {describeSolarTime(t, chart)}
@@ -49,7 +58,7 @@ export default function ChartFacts({chart, client}) {
   const relations = uniqBy(chart.relations, getRelationKey);
   return (
     <CardList>
-      <FactRow label={t('board.voidBranches')}>
+      <FactRow label={t('board.voidBranches')} termId="voidBranches">
         {language === 'en' && (
           <AppText variant="caption" color="textSecondary">
             {joinParts(
@@ -60,15 +69,19 @@ export default function ChartFacts({chart, client}) {
         )}
         <AppText variant="heading">{joinParts(t, chart.voidBranches)}</AppText>
       </FactRow>
-      <FactRow label={t('board.termEntry')}>
-        <AppText align="right" style={rowStyles.fill}>
-          {describeTermEntry(t, chart)}
-        </AppText>
+      <FactRow label={t('board.termEntry')} termId="termEntry">
+        <TermButton
+          termId={`solarTerm.${chart.termEntry.index}`}
+          hitSlop={INLINE_HIT_SLOP}
+          style={rowStyles.fill}>
+          <AppText align="right">{describeTermEntry(t, chart)}</AppText>
+        </TermButton>
         <Badge label={t('board.termDay', {dayCount: chart.termDayCount})} />
       </FactRow>
       {chart.clockState === 'daylightSaving' && (
         <FactRow
           label={t('board.daylightSaving.label')}
+          termId="daylightSaving"
           detail={describeDaylightSaving(t, chart)}>
           <Badge
             label={formatSignedMinutes(
@@ -79,9 +92,14 @@ export default function ChartFacts({chart, client}) {
         </FactRow>
       )}
       <SolarTimeRow chart={chart} client={client} />
-      <FactRow label={t('board.relations')}>
+      <FactRow label={t('board.relations')} termId="relation">
         {relations.map(relation => (
-          <RelationBadge key={getRelationKey(relation)} relation={relation} />
+          <TermButton
+            key={getRelationKey(relation)}
+            termId={`relation.${relation.type}`}
+            hitSlop={BADGE_HIT_SLOP}>
+            <RelationBadge relation={relation} />
+          </TermButton>
         ))}
         {relations.length === 0 && <AppText>{t('board.noRelations')}</AppText>}
       </FactRow>

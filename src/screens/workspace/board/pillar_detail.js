@@ -1,16 +1,47 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {advanceElement, getElement} from '../../../bazi/elements';
+import {advanceElement, getElement, getPolarity} from '../../../bazi/elements';
 import {getTenGod} from '../../../bazi/ten_gods';
-import {CaptionedTile} from '../../../components/chart/character_tile';
+import CharacterTile, {
+  CaptionedTile,
+} from '../../../components/chart/character_tile';
 import ElementDiagram from '../../../components/chart/element_diagram';
-import Card from '../../../components/layout/card';
+import TermButton from '../../../components/glossary/term_button';
+import Card, {Divider} from '../../../components/layout/card';
 import Row from '../../../components/layout/row';
 import SectionHeading from '../../../components/layout/section_heading';
 import AppText from '../../../components/text/app_text';
 import {createThemedStyles} from '../../../components/themed_styles';
 import {joinParts} from '../../../locales/formatters';
-import {RADII, SPACING} from '../../../theme/metrics';
+import {MIN_TARGET_SIZE, RADII, SPACING} from '../../../theme/metrics';
+
+/** `type` is 'stem' or 'branch'. */
+function PillarCharacter({type, character}) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const typeName = t(`board.rows.${type}`);
+  const description = t(`board.detail.${type}Description`, {
+    name: t(`terms.character.${character}`),
+    polarity: t(`terms.polarity.${getPolarity(character)}`),
+    element: t(`terms.element.${getElement(character)}`),
+  });
+  return (
+    <TermButton
+      termId={`${type}.${character}`}
+      aria-label={joinParts(t, [`${typeName} ${character}`, description])}
+      style={styles.character}>
+      <CharacterTile character={character} size={36} />
+      <View style={styles.characterText}>
+        <AppText variant="caption" color="textSecondary" isCompact>
+          {typeName}
+        </AppText>
+        <AppText variant="footnote" isBold isCompact>
+          {description}
+        </AppText>
+      </View>
+    </TermButton>
+  );
+}
 
 function HiddenStem({part, dayMaster, isActive}) {
   const {t} = useTranslation();
@@ -27,9 +58,8 @@ function HiddenStem({part, dayMaster, isActive}) {
     },
   );
   return (
-    <View
-      accessible
-      role="group"
+    <TermButton
+      termId={`stem.${part.stem}`}
       aria-label={joinParts(t, [
         part.stem,
         tenGod,
@@ -44,11 +74,11 @@ function HiddenStem({part, dayMaster, isActive}) {
       <AppText variant="caption" color="textSecondary" align="center" isCompact>
         {dayRange}
       </AppText>
-    </View>
+    </TermButton>
   );
 }
 
-/** The hidden stems of `pillar`, and the place of its stem among the five elements. */
+/** The characters and hidden stems of `pillar`, and the place of its stem among the five elements. */
 export default function PillarDetail({chart, pillar}) {
   const {t} = useTranslation();
   const styles = useStyles();
@@ -57,6 +87,11 @@ export default function PillarDetail({chart, pillar}) {
     t(`terms.element.${advanceElement(element, stepCount)}`);
   return (
     <Card>
+      <Row>
+        <PillarCharacter type="stem" character={pillar.stem} />
+        <PillarCharacter type="branch" character={pillar.branch} />
+      </Row>
+      <Divider />
       <SectionHeading
         title={t('board.detail.title', {
           pillar: t(`terms.pillar.${pillar.position}`),
@@ -90,6 +125,14 @@ export default function PillarDetail({chart, pillar}) {
 }
 
 const useStyles = createThemedStyles(colors => ({
+  character: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    minHeight: MIN_TARGET_SIZE,
+  },
+  characterText: {flex: 1},
   hiddenStems: {alignItems: 'stretch'},
   hiddenStem: {
     flex: 1,

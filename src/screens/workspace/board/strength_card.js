@@ -3,12 +3,16 @@ import {StyleSheet, View} from 'react-native';
 import {ELEMENTS} from '../../../bazi/elements';
 import {getElementPercent, isNearBalanced} from '../../../bazi/strength';
 import ElementLabel from '../../../components/chart/element_label';
+import TermButton, {
+  INLINE_HIT_SLOP,
+} from '../../../components/glossary/term_button';
 import Card from '../../../components/layout/card';
 import Row from '../../../components/layout/row';
 import AppText from '../../../components/text/app_text';
 import Badge from '../../../components/text/badge';
 import {useColors} from '../../../components/themed_styles';
 import {formatStrength} from '../../../locales/formatters';
+import {MIN_TARGET_SIZE} from '../../../theme/metrics';
 
 export default function StrengthCard({chart}) {
   const {t} = useTranslation();
@@ -20,19 +24,27 @@ export default function StrengthCard({chart}) {
     <Card style={styles.card}>
       <Row justify="space-between" gap="xs" canWrap>
         <Row canWrap>
-          <AppText variant="title" role="heading">
-            {formatStrength(t, chart)}
-          </AppText>
-          {isNearBalanced(chart) && <Badge label={t('board.nearBalanced')} />}
+          <TermButton
+            termId={chart.isStrong ? 'strong' : 'weak'}
+            hitSlop={INLINE_HIT_SLOP}>
+            <AppText variant="title">{formatStrength(t, chart)}</AppText>
+          </TermButton>
+          {isNearBalanced(chart) && (
+            <TermButton termId="nearBalanced" hitSlop={INLINE_HIT_SLOP}>
+              <Badge label={t('board.nearBalanced')} />
+            </TermButton>
+          )}
         </Row>
-        <Row gap="xs" canWrap>
-          <AppText variant="caption" color="textSecondary">
-            {t('board.favorableElements')}
-          </AppText>
-          {chart.favorableElements.map(element => (
-            <ElementLabel key={element} element={element} />
-          ))}
-        </Row>
+        <TermButton termId="favorableElements" hitSlop={INLINE_HIT_SLOP}>
+          <Row gap="xs" canWrap>
+            <AppText variant="caption" color="textSecondary">
+              {t('board.favorableElements')}
+            </AppText>
+            {chart.favorableElements.map(element => (
+              <ElementLabel key={element} element={element} />
+            ))}
+          </Row>
+        </TermButton>
       </Row>
       <View aria-hidden style={styles.bar}>
         {presentElements.map(element => (
@@ -50,13 +62,16 @@ export default function StrengthCard({chart}) {
       </View>
       <Row justify="space-between" gap={null}>
         {ELEMENTS.map(element => (
-          <View key={element} accessible style={styles.share}>
+          <TermButton
+            key={element}
+            termId={`element.${element}`}
+            style={styles.share}>
             <ElementLabel element={element} variant="footnote" />
             <AppText
               variant="footnote"
               color="textSecondary"
               isCompact>{`${getElementPercent(chart, element).toFixed(1)}%`}</AppText>
-          </View>
+          </TermButton>
         ))}
       </Row>
     </Card>
@@ -67,5 +82,10 @@ const styles = StyleSheet.create({
   card: {gap: 8},
   bar: {flexDirection: 'row', gap: 2, height: 10},
   segment: {borderRadius: 3},
-  share: {flex: 1, alignItems: 'center'},
+  share: {
+    flex: 1,
+    minHeight: MIN_TARGET_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });
