@@ -56,6 +56,18 @@ it.each(['ja', 'en'])(
   },
 );
 
+it('gives twelve months twelve different lines of advice', () => {
+  const termEntry = findTermEntry(Date.UTC(2027, 0, 8));
+  const adviceCounts = timedCharts.map(
+    chart =>
+      new Set(
+        buildMonthlyReadings(chart, termEntry).map(month => month.adviceKey),
+      ).size,
+  );
+
+  expect(new Set(adviceCounts)).toEqual(new Set([12]));
+});
+
 it('relates no year to an unknown hour', () => {
   const positions = untimedCharts
     .flatMap(

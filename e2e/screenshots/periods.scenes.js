@@ -50,3 +50,18 @@ test('locked periods', async ({app, captureScreen}) => {
   await app.selectTab('workspace.tabs.monthly');
   await captureScreen('monthly_locked');
 });
+
+test('periods in the middle of a year', async ({app, page, captureScreen}) => {
+  await app.launch({clientCount: 8, billing: 'pro', today: '2031-09-20'});
+  await app.openClient('沢田', 'monthly');
+  await captureScreen('monthly_two_years');
+  await app.selectTab('workspace.tabs.luck');
+  await page.getByRole('button', {name: /^2031/}).click();
+  await captureScreen('luck_year');
+});
+
+test('today for a future birth', async ({app, captureScreen}) => {
+  await app.launch({clientCount: 8, today: '1982-06-01'});
+  await app.openClient('𠮷田', 'today');
+  await captureScreen('today_future_birth');
+});

@@ -24,13 +24,14 @@ function selectTextKeys(chart, period, pillar) {
       passageKeys: ['luck.beforeStart.passage'],
     };
   }
+  const balance = classifyBalance(chart, pillar);
   const tenGodKey = `luck.tenGod.${pillar.stemTenGod}`;
   return {
     headlineKey: `${tenGodKey}.headline`,
     passageKeys: [
       `${tenGodKey}.${classifyStartAge(period.startAge)}`,
       `luck.lifeStage.${pillar.lifeStage}`,
-      `luck.balance.${classifyBalance(chart, pillar)}`,
+      balance !== 'mixed' && `luck.balance.${balance}`,
       pillar.isVoid && 'luck.void',
     ].filter(Boolean),
   };

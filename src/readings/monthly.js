@@ -1,5 +1,4 @@
 import {orderBy} from 'es-toolkit/array/orderBy';
-import {range} from 'es-toolkit/math/range';
 import {buildPeriodPillar} from '../bazi/period_pillar';
 import {getTermPillars} from '../bazi/pillars';
 import {getTermEntry} from '../bazi/solar_terms';
@@ -16,23 +15,28 @@ function classifyScore(score) {
   return score > BASE_SCORE ? 'high' : 'low';
 }
 
+/** Stems repeat after ten months, so the last two months can match the first two. */
+function selectAdviceKey({stemTenGod}, scores, earlierMonths) {
+  const adviceKey = `monthly.advice.${stemTenGod}.${classifyScore(scores.overall.score)}`;
+  return earlierMonths.some(month => month.adviceKey === adviceKey)
+    ? `monthly.alternativeAdvice.${stemTenGod}`
+    : adviceKey;
+}
+
 /**
  * Returns the readings of `chart` for the 12 term months that start with `firstTermEntry`, each
  * `{termEntry, pillar, scores, adviceKey}`.
  */
 export function buildMonthlyReadings(chart, firstTermEntry) {
-  return range(MONTH_COUNT).map(monthOffset => {
+  const months = [];
+  for (let monthOffset = 0; monthOffset < MONTH_COUNT; monthOffset++) {
     const termEntry = getTermEntry(firstTermEntry.monthNumber + monthOffset);
     const pillar = buildPeriodPillar(chart, getTermPillars(termEntry).month);
     const scores = scorePeriod(chart, pillar);
-    const level = classifyScore(scores.overall.score);
-    return {
-      termEntry,
-      pillar,
-      scores,
-      adviceKey: `monthly.advice.${pillar.stemTenGod}.${level}`,
-    };
-  });
+    const adviceKey = selectAdviceKey(pillar, scores, months);
+    months.push({termEntry, pillar, scores, adviceKey});
+  }
+  return months;
 }
 
 /** Returns the best of `months` for `axis`. Ties go to the higher overall score, then the earlier month. */

@@ -3,6 +3,7 @@ export default {
   direction: {forward: 'Forward', backward: 'Backward'},
   start: 'from age {{startAge}} ({{years}} yr {{months}} mo)',
   current: 'Now',
+  lifeStageLabel: 'Stage: {{lifeStage}}',
   changeNote: 'Ages are completed years. Periods change on the birthday.',
   timeline: {
     title: 'Annual timeline',
@@ -13,12 +14,12 @@ export default {
       'The luck period changes to {{characters}} on this year’s birthday.',
     relations: 'Relations of the year and luck period',
     natalRelations: 'Relations within the chart',
-    positionPair: '{{first}} and {{second}}',
+    positionPair: '{{first}} and {{second}} pillars',
     noRelations: 'No combination, clash, punishment or harm.',
     scores: 'Scores for the year',
   },
   beforeStart: {
-    label: 'Month pillar, until luck starts',
+    label: 'Month pillar',
     headline: 'The years that lay the ground',
     passage:
       'Until the first luck period begins, the month pillar stands in for it. Home and the adults nearby count for most in these years, and inborn temperament shows plainly.',
@@ -30,7 +31,7 @@ export default {
       child:
         'These are the years of “let me do it myself”. Being trusted with a task, and finishing it, builds lasting confidence.',
       adult:
-        'You want to live by your own standards now. Build something that carries your name, and keep a few people whose advice you trust.',
+        'You want to live by your own standards. Build something that carries your name, and keep a few people whose advice you trust.',
       senior:
         'Titles matter less, and you can arrange life to suit yourself. Friends who meet you as an equal are your mainstay.',
     },
@@ -48,7 +49,7 @@ export default {
       child:
         'Talents come to light through play. Time spent happily absorbed is worth more than doing anything well.',
       adult:
-        'Food, home and self-expression give you more pleasure now. Share what you do for love, and it can lead to work and friendship.',
+        'Food, home and self-expression give you more pleasure than ever. Share what you do for love, and it can lead to work and friendship.',
       senior:
         'There is time to savour meals, pastimes and the turning seasons. They are all the richer in company.',
     },
@@ -116,33 +117,28 @@ export default {
         'This is a time to pass on what you know. Telling your story, or writing it down, is a pleasure in itself.',
     },
   },
-  // Subject: the inner manner in which the theme is lived.
+  // Subject: the inner manner in which the theme is lived. No passage names its stage, because
+  // 病, 死 and 墓 would sound like predictions when read aloud.
   lifeStage: {
-    birth: 'At the Birth stage, an open mind is what brings growth.',
-    bath: 'At the Bath stage, the right fit is found by trial and error.',
-    youth: 'At the Youth stage, confidence grows from being seen.',
-    prime: 'The Prime stage adds staying power.',
-    peak: 'At the Peak stage the will is strong, so knowing when to yield is the key.',
-    decline:
-      'The stage called Decline stands for maturity, and lends calm judgement.',
-    sickness:
-      'The stage called Sickness stands for sensitivity, and deepens sympathy for others.',
-    death:
-      'The stage called Death stands for stillness, and favours deep thought.',
-    tomb: 'The stage called Tomb stands for a storehouse, where experience is kept for later.',
-    extinction:
-      'The stage called Extinction stands for a clean slate, and loosens old attachments.',
-    conception: 'At the Embryo stage, hopes for the future slowly take shape.',
-    nurture: 'At the Nurture stage, there is strength in accepting kindness.',
+    birth: 'An open mind is what brings growth in these years.',
+    bath: 'Moods may shift, and the right fit is found by trial and error.',
+    youth: 'Spirits are high, and confidence grows from being seen.',
+    prime: 'An inner steadiness adds staying power.',
+    peak: 'The will is strong, so knowing when to yield is the key.',
+    decline: 'Calm judgement serves better than speed.',
+    sickness: 'Imagination grows richer, and with it sympathy for others.',
+    death: 'A quieter mind makes it easier to think one thing through.',
+    tomb: 'Nothing seen or heard is wasted; it all goes into store.',
+    extinction: 'Old attachments loosen, and a change of heart comes easily.',
+    conception: 'Privately, new hopes are slowly taking shape.',
+    nurture: 'There is strength, too, in accepting other people’s kindness.',
   },
   // Subject: how much effort it takes.
   balance: {
     favorable:
       'Stem and branch both bring favourable elements, so much of this should come naturally.',
-    mixed:
-      'Only half of the pillar brings a favourable element, so expect both easy and slower stretches.',
     unfavorable:
       'The elements add to the chart’s existing tilt, so it pays to keep something in reserve.',
   },
-  void: 'As the branch is void, inner progress counts for more than visible results.',
+  void: 'As the branch is void, give results time to appear, and put substance before show.',
 };

@@ -40,7 +40,7 @@ export default {
       high: 'Patient effort starts to pay this month. Gather your results and open the conversation you have been putting off.',
       medium:
         'Consistency earns trust this month. Adjust your budget and routines until they are easy to keep.',
-      low: 'Small chores can swallow this month. Settle for good enough, and put your promises to loved ones first.',
+      low: 'Small chores can eat up your time this month. Settle for good enough, and put your promises to loved ones first.',
     },
     sevenKillings: {
       high: 'Boldness serves you well this month. Volunteer for the job that feels slightly beyond you.',
@@ -66,5 +66,28 @@ export default {
         'This is a month for stocking up on knowledge. Finish the half-read books and sort your notes for the next step.',
       low: 'Research can take the place of action this month. Choose one adviser and start with whatever you can do now.',
     },
+  },
+  // For a month whose advice an earlier month already has. Each suits any score.
+  alternativeAdvice: {
+    friend:
+      'This month asks what you really want. Think it over alone, then let the people around you know.',
+    robWealth:
+      'Other people’s successes stir you this month. Pick one of their habits to borrow instead of keeping score.',
+    eatingGod:
+      'Comfort calls this month. Gather a few friends round a table and catch up.',
+    hurtingOfficer:
+      'You are more particular than usual this month. Choose the one point you will not give up, and be lenient about the rest.',
+    indirectWealth:
+      'Your circle shifts this month. Be prompt in thanking those who have helped you.',
+    directWealth:
+      'Practical matters come into focus this month. Go through your belongings and contracts, and keep what will last.',
+    sevenKillings:
+      'More decisions land on you this month. Before you act, settle how far you are prepared to go.',
+    directOfficer:
+      'Your role is on your mind this month. Ask people directly what they expect of you.',
+    indirectResource:
+      'Routine feels stale this month. Start with a small change, such as a new route or a new tool.',
+    directResource:
+      'This is a month to look back over what you have learnt. Explaining it to someone else will fix it in your mind.',
   },
 };

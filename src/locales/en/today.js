@@ -63,7 +63,7 @@ export default {
   // Subject: approaches from outside. Only these two ten gods combine with a day master.
   stemCombination: {
     directWealth:
-      'The stem combines with your day master, so away from home someone or something may well catch your eye.',
+      'The stem combines with your day master, so someone or something may well catch your eye.',
     directOfficer:
       'The stem combines with your day master, so someone senior may seek you out.',
   },

@@ -3,6 +3,7 @@ export default {
   direction: {forward: '順行', backward: '逆行'},
   start: '立運 {{startAge}}歳（{{years}}年{{months}}か月）',
   current: '現在',
+  lifeStageLabel: '十二運 {{lifeStage}}',
   changeNote: '年齢は満年齢です。大運は誕生日に切り替わります。',
   timeline: {
     title: '年運',
@@ -115,28 +116,26 @@ export default {
         '蓄えた知恵を次の世代に手渡す時期です。経験を語ったり書き残したりすることが、自分の喜びにもなります。',
     },
   },
-  // Subject: the inner manner in which the theme is lived.
+  // Subject: the inner manner in which the theme is lived. No passage names its stage, because
+  // 病, 死 and 墓 would sound like predictions when read aloud.
   lifeStage: {
-    birth: '十二運は「長生」で、素直に取り入れる姿勢が伸びにつながります。',
-    bath: '十二運は「沐浴」で、迷いながら試すうちに自分に合う形が見えてきます。',
-    youth: '十二運は「冠帯」で、人前に出る場面が自信を育てます。',
-    prime: '十二運は「建禄」で、腰を据えて取り組む力が備わります。',
-    peak: '十二運は「帝旺」で、意欲が満ちるぶん、譲る余裕が鍵になります。',
-    decline: '十二運の「衰」は円熟を表し、落ち着いた判断が持ち味になります。',
-    sickness: '十二運の「病」は感受性を表し、人の気持ちを汲む力が増します。',
-    death: '十二運の「死」は静けさを表し、ひとつのことを深く考えられます。',
-    tomb: '十二運の「墓」は蔵を表し、得たものを内に蓄えていけます。',
-    extinction:
-      '十二運の「絶」は切り替えを表し、古いこだわりを手放しやすくなります。',
-    conception: '十二運は「胎」で、先々の夢が少しずつふくらみます。',
-    nurture: '十二運は「養」で、人の厚意を素直に受け取ることが力になります。',
+    birth: '新しいものを素直に取り入れる姿勢が、この時期の伸びにつながります。',
+    bath: '心は揺れやすいものの、試すうちに自分に合う形が見えてきます。',
+    youth: '気持ちに張りがあり、人前に出る場面が自信を育てます。',
+    prime: '内面は安定し、腰を据えて取り組む力が備わります。',
+    peak: '意欲が満ちるぶん、人に譲る余裕を持てるかどうかが鍵になります。',
+    decline: '勢いよりも、落ち着いた判断が持ち味になります。',
+    sickness: '想像力が豊かになり、人の気持ちを汲む力も増します。',
+    death: '心が静まり、ひとつのことを深く考えられるようになります。',
+    tomb: '見聞きしたことは、蔵に納めるように内に蓄えられていきます。',
+    extinction: '気持ちの切り替えが早く、古いこだわりを手放しやすくなります。',
+    conception: '胸の内では、やってみたいことが少しずつふくらみます。',
+    nurture: '人の厚意を素直に受け取ることが、この時期の力になります。',
   },
   // Subject: how much effort it takes.
   balance: {
     favorable:
       '干支はともに助けになる五行ですので、持ち味を無理なく生かせるでしょう。',
-    mixed:
-      '干支の一方が助けになる五行ですので、波に合わせて緩急をつけるとよいでしょう。',
     unfavorable:
       '五行は命式の偏りを強める巡りですので、何ごとも八分目を心がけるとよいでしょう。',
   },

@@ -1,3 +1,4 @@
+import {groupBy} from 'es-toolkit/array/groupBy';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {DISPLAY_POSITIONS} from '../../../bazi/cycle';
@@ -47,20 +48,34 @@ function PillarColumn({position, pillar}) {
   );
 }
 
+/** The `relations` between one pair of pillars. */
+function PairRow({relations}) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const [first, second] = relations[0].positions.map(position =>
+    t(`terms.position.${position}`),
+  );
+  return (
+    <Row accessible>
+      <AppText variant="footnote" style={styles.pairLabel}>
+        {t('luck.timeline.positionPair', {first, second})}
+      </AppText>
+      <Row gap="xs" justify="flex-end" canWrap style={rowStyles.fill}>
+        {relations.map(relation => (
+          <RelationBadge key={relation.type} relation={relation} />
+        ))}
+      </Row>
+    </Row>
+  );
+}
+
 function RelationList({title, relations}) {
   const {t} = useTranslation();
+  const relationsByPair = groupBy(relations, ({positions}) => positions.join());
   return (
     <Section title={title}>
-      {relations.map(relation => (
-        <Row key={relation.type + relation.positions.join()} accessible>
-          <AppText variant="footnote" style={rowStyles.fill}>
-            {t('luck.timeline.positionPair', {
-              first: t(`terms.position.${relation.positions[0]}`),
-              second: t(`terms.position.${relation.positions[1]}`),
-            })}
-          </AppText>
-          <RelationBadge relation={relation} />
-        </Row>
+      {Object.entries(relationsByPair).map(([pair, pairRelations]) => (
+        <PairRow key={pair} relations={pairRelations} />
       ))}
       {relations.length === 0 && (
         <AppText variant="footnote">{t('luck.timeline.noRelations')}</AppText>
@@ -130,6 +145,7 @@ export default function AnnualDetail({chart, age, onClose}) {
 }
 
 const useStyles = createThemedStyles(colors => ({
+  pairLabel: {width: '34%'},
   closeButton: {margin: -SPACING.md},
   columns: {flexDirection: 'row', marginHorizontal: -SPACING.md},
   column: {flex: 1, alignItems: 'center', gap: SPACING.xs},

@@ -1,7 +1,7 @@
 import {useContext} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {rowStyles} from '../../../components/cells/row_styles';
+import {useLanguage} from '../../../components/app_context';
 import Icon from '../../../components/icon';
 import Card from '../../../components/layout/card';
 import Row from '../../../components/layout/row';
@@ -13,9 +13,12 @@ import {describeMonthStart} from '../../../readings/period_text';
 import {SPACING} from '../../../theme/metrics';
 
 const MIN_WIDE_SCREEN_WIDTH = 375;
+// The largest text in which a start date fits on one line of a wide screen.
+const WIDE_DATE_VARIANTS = {ja: 'title', en: 'body'};
 
 function BestMonth({axis, month}) {
   const {t} = useTranslation();
+  const language = useLanguage();
   const title = t(`monthly.best.${axis}`);
   const start = describeMonthStart(t, month.termEntry);
   const isNarrow = useContext(ScreenWidthContext) < MIN_WIDE_SCREEN_WIDTH;
@@ -24,18 +27,22 @@ function BestMonth({axis, month}) {
       accessible
       role="group"
       aria-label={joinParts(t, [title, start])}
-      style={[styles.card, isNarrow && styles.narrowCard]}>
+      style={styles.card}>
       <Row gap="xs">
         <Icon name={axis} size={14} />
         <AppText
           variant="caption"
           color="textSecondary"
           isCompact
-          style={rowStyles.fill}>
+          style={styles.title}>
           {title}
         </AppText>
       </Row>
-      <AppText variant={isNarrow ? 'footnote' : 'heading'} isSerif isCompact>
+      <AppText
+        variant={isNarrow ? 'footnote' : WIDE_DATE_VARIANTS[language]}
+        align="center"
+        isSerif
+        isCompact>
         {start}
       </AppText>
     </Card>
@@ -57,10 +64,11 @@ const styles = StyleSheet.create({
   cards: {alignItems: 'stretch'},
   card: {
     flex: 1,
+    alignItems: 'center',
     justifyContent: 'space-between',
     gap: SPACING.xs,
-    padding: SPACING.md,
-    paddingRight: 0,
+    paddingVertical: SPACING.md,
+    paddingHorizontal: SPACING.xs,
   },
-  narrowCard: {paddingLeft: SPACING.sm},
+  title: {flexShrink: 1},
 });

@@ -39,6 +39,9 @@ function LabelledTiles({label, characters}) {
 export default function DayCard({dayMaster, reading}) {
   const {t} = useTranslation();
   const {pillar, hasStemCombination} = reading;
+  const branchRelations = reading.relations.filter(
+    ({type}) => type !== 'stemCombination',
+  );
   return (
     <Card>
       <AppText variant="footnote" color="textSecondary" align="center">
@@ -72,7 +75,7 @@ export default function DayCard({dayMaster, reading}) {
       </AppText>
       <PeriodBadges
         pillar={pillar}
-        relations={reading.relations}
+        relations={branchRelations}
         justify="center"
       />
       <AppText variant="reading">{describePassages(t, reading)}</AppText>

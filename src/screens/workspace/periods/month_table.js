@@ -131,7 +131,7 @@ const styles = StyleSheet.create({
     paddingRight: SUMMARY_END_INSET,
     paddingVertical: SPACING.sm,
   },
-  date: {flex: 1.6},
+  date: {flex: 1.5},
   pillar: {width: 56, alignItems: 'center'},
-  axis: {flex: 1, alignItems: 'center', paddingHorizontal: 3},
+  axis: {flex: 1, alignItems: 'center', paddingHorizontal: SPACING.xs},
 });

@@ -16,7 +16,11 @@ export default function PeriodBadges({pillar, relations = [], justify}) {
         <Badge label={t(`terms.tenGod.${stemTenGod}`)} tone="accent" />
       </TermButton>
       <TermButton termId={`lifeStage.${lifeStage}`} style={styles.target}>
-        <Badge label={t(`terms.lifeStage.${lifeStage}`)} />
+        <Badge
+          label={t('luck.lifeStageLabel', {
+            lifeStage: t(`terms.lifeStage.${lifeStage}`),
+          })}
+        />
       </TermButton>
       {relations.map(relation => (
         <TermButton

@@ -26,9 +26,10 @@ export default function TimelineBand({period, scrollOffset, children}) {
   const styles = useStyles();
   const [labelWidth, setLabelWidth] = useState(0);
   const startOffset = period.startAge * COLUMN_WIDTH;
+  // At least 1, because interpolation divides by the length of inputRange.
   const maxTranslation = Math.max(
     period.ages.length * COLUMN_WIDTH - labelWidth,
-    0,
+    1,
   );
   const translateX = scrollOffset.interpolate({
     inputRange: [startOffset, startOffset + maxTranslation],
