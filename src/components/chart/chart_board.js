@@ -126,11 +126,12 @@ export default function ChartBoard({chart, expandedPosition, onPressPillar}) {
 
 const styles = StyleSheet.create({
   card: {
+    gap: 0,
     paddingLeft: SPACING.md,
     paddingRight: SPACING.xs,
     paddingVertical: SPACING.sm,
   },
-  row: {flexDirection: 'row', minHeight: 32},
+  row: {flexDirection: 'row', minHeight: 34},
   labels: {width: 46},
   label: {flexGrow: 1, justifyContent: 'center'},
   cell: {flex: 1, alignItems: 'center', justifyContent: 'center'},

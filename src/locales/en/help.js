@@ -146,6 +146,8 @@ export default {
       'Strength is the share of the day master’s element plus the one that generates it, rounded to a whole percentage. {{strongPercent}}% or more is strong, and {{minPercent}}% to {{maxPercent}}% is also marked “close to balanced”.',
     favorable:
       'The favourable elements are Companion and Resource for a weak chart, and Output, Wealth and Officer for a strong one.',
+    levels:
+      'Readings call a ten-god group low when its element is under {{minPercent}}%, high when it is over {{maxPercent}}%, and otherwise medium.',
   },
   lifeStages: {
     title: 'Life stages',
@@ -213,7 +215,7 @@ export default {
     counting:
       'Stroke counts come from KANJIDIC. A character is counted as written, in the old or new form that you choose, and radicals are not restored to their full forms. You can correct any count by hand.',
     grids:
-      'The five grids follow the Kumazaki method. A one-character family or given name gains one stroke, except in the total. Above 81, a number has 80 taken off.',
+      'The five grids follow the Kumazaki method. A one-character family or given name gains one stroke, except in the total. Above {{maxNumber}}, a number has 80 taken off.',
     unlisted:
       'A character that the dictionary lacks shows “?” until it has a count. For kana, 髙 and 𠮷, the customary count is offered. 々 takes the count of the character before it.',
     corrections:

@@ -18,6 +18,7 @@ import {
 } from '../../../components/chart/character_tile';
 import AppText from '../../../components/text/app_text';
 import {joinParts} from '../../../locales/formatters';
+import {MEDIUM_LEVEL_PERCENTS} from '../../../readings/chart_facts';
 import {Paragraph} from './help_card';
 import HelpTable from './help_table';
 
@@ -132,6 +133,12 @@ export function StrengthHelp() {
         })}
       </Paragraph>
       <Paragraph>{t('help.strength.favorable')}</Paragraph>
+      <Paragraph>
+        {t('help.strength.levels', {
+          minPercent: MEDIUM_LEVEL_PERCENTS.min,
+          maxPercent: MEDIUM_LEVEL_PERCENTS.max,
+        })}
+      </Paragraph>
     </>
   );
 }

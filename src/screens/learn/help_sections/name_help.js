@@ -3,6 +3,7 @@ import {StyleSheet} from 'react-native';
 import Row from '../../../components/layout/row';
 import AppText from '../../../components/text/app_text';
 import kanjiStrokes from '../../../data/kanji_strokes.json';
+import {MAX_GRID_NUMBER} from '../../../name_analysis/grids';
 import {Paragraph} from './help_card';
 
 // Metro defers a named import until its first use, but not a default import. Exporting by name
@@ -12,7 +13,9 @@ export function NameStrokesHelp() {
   return (
     <>
       <Paragraph>{t('help.nameStrokes.counting')}</Paragraph>
-      <Paragraph>{t('help.nameStrokes.grids')}</Paragraph>
+      <Paragraph>
+        {t('help.nameStrokes.grids', {maxNumber: MAX_GRID_NUMBER})}
+      </Paragraph>
       <Paragraph>{t('help.nameStrokes.unlisted')}</Paragraph>
       <Paragraph>{t('help.nameStrokes.corrections')}</Paragraph>
       <Row gap="md" canWrap>

@@ -12,7 +12,7 @@ import AppText from '../../../components/text/app_text';
 import Badge from '../../../components/text/badge';
 import {useColors} from '../../../components/themed_styles';
 import {formatStrength} from '../../../locales/formatters';
-import {MIN_TARGET_SIZE} from '../../../theme/metrics';
+import {MIN_TARGET_SIZE, SPACING} from '../../../theme/metrics';
 
 export default function StrengthCard({chart}) {
   const {t} = useTranslation();
@@ -79,7 +79,7 @@ export default function StrengthCard({chart}) {
 }
 
 const styles = StyleSheet.create({
-  card: {gap: 8},
+  card: {gap: SPACING.sm, paddingBottom: SPACING.sm},
   bar: {flexDirection: 'row', gap: 2, height: 10},
   segment: {borderRadius: 3},
   share: {
