@@ -8,7 +8,7 @@ function scrollToTop(locator) {
 async function showBasis({page, t}, testId) {
   const card = page.getByTestId(testId);
   await card.getByRole('button', {name: t('basis.show')}).click();
-  await card.evaluate(element => element.scrollIntoView({block: 'end'}));
+  await scrollToTop(card.getByRole('button', {name: t('basis.hide')}));
 }
 
 test('topics', async ({app, captureScreen}) => {

@@ -5,7 +5,8 @@ const HEADING_BASELINE = 13;
 const FIRST_TILE_TOP = 24;
 const TILE_SIZES = {stem: 38, branch: 38, activeHiddenStem: 28};
 const TILE_GAP = 10;
-const CAPTION_HEIGHT = 14;
+const CAPTION_HEIGHT = 18;
+const CAPTION_BASELINE = 15;
 
 /**
  * Returns the geometry of a small board of `pillars`: a column for each known pillar, with tiles
@@ -15,7 +16,7 @@ export function buildMiniBoard(pillars, hasCaptions) {
   let top = FIRST_TILE_TOP;
   const rows = [];
   for (const [part, size] of Object.entries(TILE_SIZES)) {
-    rows.push({part, size, y: top, captionY: top + size + CAPTION_HEIGHT + 1});
+    rows.push({part, size, y: top, captionY: top + size + CAPTION_BASELINE});
     top += size + TILE_GAP + (hasCaptions ? CAPTION_HEIGHT : 0);
   }
 

@@ -93,8 +93,10 @@ export function readMarriage(chart, today) {
 
 /** Returns the text of a bond year's reason in the language of the translator `t`. */
 export function describeBondReason(t, {type, characters}) {
+  // In a relation, the last character is the day pillar's.
+  const character = characters.at(-1);
   return t(`marriage.reasons.${type}`, {
-    characters: characters.join(''),
-    caption: formatCaption(t, characters),
+    character,
+    caption: formatCaption(t, [character]),
   });
 }

@@ -71,13 +71,11 @@ export default {
     otherYear: 'Other year',
   },
   reasons: {
-    spouseStarStem: 'Spouse star in the stem ({{characters}} {{caption}})',
-    spouseStarBranch: 'Spouse star in the branch ({{characters}} {{caption}})',
-    stemCombination:
-      'Combines with the day master ({{characters}} {{caption}})',
-    branchCombination:
-      'Combines with the day branch ({{characters}} {{caption}})',
-    halfTrine: 'Half trine with the day branch ({{characters}} {{caption}})',
-    clash: 'Clashes with the day branch ({{characters}} {{caption}})',
+    spouseStarStem: 'Spouse star in the stem {{character}} ({{caption}})',
+    spouseStarBranch: 'Spouse star in the branch {{character}} ({{caption}})',
+    stemCombination: 'Combines with day master {{character}} ({{caption}})',
+    branchCombination: 'Combines with day branch {{character}} ({{caption}})',
+    halfTrine: 'Half trine with day branch {{character}} ({{caption}})',
+    clash: 'Clashes with day branch {{character}} ({{caption}})',
   },
 };

@@ -1,6 +1,6 @@
 export default {
   profile: {
-    title: 'パートナー像',
+    title: '配偶者像',
     headline: {
       friend: '肩を並べて歩ける人',
       robWealth: '同じ夢に挑める人',
@@ -71,11 +71,11 @@ export default {
     otherYear: 'そのほかの年',
   },
   reasons: {
-    spouseStarStem: '天干に配偶者の星（{{characters}}）',
-    spouseStarBranch: '地支に配偶者の星（{{characters}}）',
-    stemCombination: '日主と干合（{{characters}}）',
-    branchCombination: '日支と支合（{{characters}}）',
-    halfTrine: '日支と半会（{{characters}}）',
-    clash: '日支と冲（{{characters}}）',
+    spouseStarStem: '天干の{{character}}が配偶者の星',
+    spouseStarBranch: '地支の{{character}}が配偶者の星',
+    stemCombination: '日主の{{character}}と干合',
+    branchCombination: '日支の{{character}}と支合',
+    halfTrine: '日支の{{character}}と半会',
+    clash: '日支の{{character}}と冲',
   },
 };
