@@ -25,6 +25,7 @@ it.each([
   [/^Ten gods/, /Controls the day master.*Seven Killings.*Direct Officer/],
   [/^Strength/, /Month.*Stem: 10.*Branch: 30/],
   [/^Life stages/, /乙.*午.*Backward/],
+  [/^Relations/, /Clash.*子午 丑未 寅申 卯酉 辰戌 巳亥/],
   [/^Period scores/, /Work: Clash with the month branch.*−1/],
   [/^Bond years/, /Combination with the day branch.*\+2/],
   [/^Name strokes/, '德: 15 strokes'],

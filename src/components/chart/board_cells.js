@@ -137,6 +137,6 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: RADII.control,
     backgroundColor: colors.accentTint,
   },
-  tiles: {gap: 6, paddingVertical: 2},
+  tiles: {gap: 6, paddingVertical: SPACING.xs},
   hiddenStems: {gap: 1},
 }));

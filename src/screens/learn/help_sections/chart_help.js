@@ -16,6 +16,8 @@ import {
   CaptionedTile,
   MISSING_VALUE,
 } from '../../../components/chart/character_tile';
+import ElementText from '../../../components/chart/element_text';
+import Row from '../../../components/layout/row';
 import AppText from '../../../components/text/app_text';
 import {joinParts} from '../../../locales/formatters';
 import {MEDIUM_LEVEL_PERCENTS} from '../../../readings/chart_facts';
@@ -23,8 +25,6 @@ import {Paragraph} from './help_card';
 import HelpTable from './help_table';
 
 const HIDDEN_STEM_ROLES = ['residual', 'middle', 'main'];
-// Prevents a line break between the two characters of a pair.
-const WORD_JOINER = '\u2060';
 
 function buildCharacterCell(character, note) {
   return {
@@ -38,6 +38,19 @@ function buildCharacterCell(character, note) {
           </AppText>
         )}
       </View>
+    ),
+  };
+}
+
+function buildPairsCell(pairs) {
+  return {
+    label: pairs.join(' '),
+    content: (
+      <Row canWrap>
+        {pairs.map(pair => (
+          <ElementText key={pair} characters={pair} variant="body" />
+        ))}
+      </Row>
     ),
   };
 }
@@ -180,10 +193,7 @@ export function RelationsHelp() {
         columnWeights={[2, 3]}
         rows={Object.entries(RELATION_PAIRS).map(([type, pairs]) => [
           t(`terms.relation.${type}`),
-          joinParts(
-            t,
-            pairs.map(pair => Array.from(pair).join(WORD_JOINER)),
-          ),
+          buildPairsCell(pairs),
         ])}
       />
       <Paragraph>{t('help.relations.rule')}</Paragraph>
