@@ -18,7 +18,8 @@ export async function launchApp({
   if (Object.keys(records).length > 0) {
     await storeRecords(services.storage, records);
   }
-  render(<App services={services} nativeComponents={nativeComponents} />);
+  // App keeps one store for each services object, so a copy stands for a new process.
+  render(<App services={{...services}} nativeComponents={nativeComponents} />);
   await advanceAppTime();
   if (acceptsDisclaimer && screen.queryByTestId('accept-disclaimer')) {
     await pressElement(screen.getByTestId('accept-disclaimer'));

@@ -1,6 +1,7 @@
+import {memoize} from 'es-toolkit/function/memoize';
 import {reaction} from 'mobx';
 import {observer} from 'mobx-react';
-import {useEffect, useLayoutEffect, useState} from 'react';
+import {useLayoutEffect, useState} from 'react';
 import {ErrorBoundary} from 'react-error-boundary';
 import {I18nextProvider} from 'react-i18next';
 import {StatusBar, useColorScheme} from 'react-native';
@@ -39,10 +40,21 @@ const AppContent = observer(function AppContent() {
   return <RootStack />;
 });
 
+// Android remounts the app in the same runtime, for example after a change of font size. A
+// second store would compete with the first for the same storage.
+const getRootStore = memoize(
+  services => {
+    const store = createRootStore(services);
+    store.launch();
+    return store;
+  },
+  {cache: new WeakMap()},
+);
+
 /** The whole app. An entry point hands in the `services` and `nativeComponents` it runs on. */
 export default observer(function App({services, nativeComponents}) {
   const [context] = useState(() => ({
-    store: createRootStore(services),
+    store: getRootStore(services),
     services,
     nativeComponents,
   }));
@@ -60,9 +72,6 @@ export default observer(function App({services, nativeComponents}) {
       ),
     [store],
   );
-  useEffect(() => {
-    store.launch();
-  }, [store]);
 
   return (
     <AppContext value={context}>

@@ -101,6 +101,8 @@ const Clients = types
       }),
 
       deleteClient: createExclusiveFlow(self, function* (clientId) {
+        // Otherwise a scheduled autosave could write the note after its removal.
+        getRoot(self).workspaces.get(clientId)?.noteDraft.save();
         yield database.removeClient(clientId);
         self.recordsById.delete(clientId);
         self.foldedNamesById.delete(clientId);

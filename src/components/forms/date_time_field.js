@@ -14,6 +14,7 @@ export default function DateTimeField({
   mode,
   initialValue,
   formatValue = String,
+  placeholder,
   disabledText,
 }) {
   const {DateTimePicker} = useNativeComponents();
@@ -24,6 +25,7 @@ export default function DateTimeField({
       <PickerRow
         label={label}
         valueText={disabledText ?? (field.value && formatValue(field.value))}
+        placeholder={placeholder}
         error={fieldState.error}
         disabled={Boolean(disabledText)}
         onPress={() => {

@@ -40,7 +40,10 @@ export default function EditorForm({
 
   function leaveEditor(navigate = () => navigation.goBack(), result) {
     allowLeaving();
-    navigate(result);
+    // The user may have cancelled while the write was under way.
+    if (navigation.isFocused()) {
+      navigate(result);
+    }
   }
 
   async function saveFields(fields) {

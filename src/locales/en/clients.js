@@ -59,6 +59,7 @@ export default {
     addressDetail: 'e.g. 1-2 Honcho',
   },
   sex: {female: 'Female', male: 'Male'},
+  optionalTime: 'Select (optional)',
   unknownTime: 'Unknown',
   prefectureFirst: 'Prefecture first',
   preview: {

@@ -51,6 +51,7 @@ export default {
     addressDetail: '例：本町1-2',
   },
   sex: {female: '女性', male: '男性'},
+  optionalTime: '選択（任意）',
   unknownTime: '不明',
   prefectureFirst: '先に都道府県を選択',
   preview: {

@@ -78,6 +78,7 @@ export function BirthSection() {
         <DateTimeField
           {...getFieldProps(t, 'birthTime')}
           mode="time"
+          placeholder={t('clients.optionalTime')}
           initialValue={INITIAL_WHEEL_TIME}
           disabledText={
             unknownTimeField.value ? t('clients.unknownTime') : null
