@@ -8,13 +8,20 @@ import AppLifecycle from './src/api/AppLifecycle';
 import Billing from './src/api/Billing';
 import CrashReporter from './src/api/CrashReporter';
 import Dialog from './src/api/Dialog';
+import DocumentPicker from './src/api/DocumentPicker';
+import FileSystem from './src/api/FileSystem';
+import ImagePicker from './src/api/ImagePicker';
+import PdfRenderer from './src/api/PdfRenderer';
+import ShareSheet from './src/api/ShareSheet';
 import Storage from './src/api/Storage';
 import Toast from './src/api/Toast';
+import ZipArchive from './src/api/ZipArchive';
 import Blur from './src/components/native/blur';
 import ContextMenu from './src/components/native/context_menu';
 import DateTimePicker from './src/components/native/date_time_picker';
 import OptionPicker from './src/components/native/option_picker';
 import Pager from './src/components/native/pager';
+import PdfView from './src/components/native/pdf_view';
 import App from './src/screens/App';
 
 const crashReporter = new CrashReporter();
@@ -30,11 +37,17 @@ const services = {
   crashReporter,
   createUuid,
   dialog: new Dialog(),
+  documentPicker: new DocumentPicker(),
+  fileSystem: new FileSystem(),
   getDeviceLocale: () => new Intl.DateTimeFormat().resolvedOptions().locale,
+  imagePicker: new ImagePicker(),
   initialWindowMetrics,
+  pdfRenderer: new PdfRenderer(),
   random: Math.random,
+  shareSheet: new ShareSheet(),
   storage: new Storage(),
   toast: new Toast(),
+  zipArchive: new ZipArchive(),
 };
 
 const nativeComponents = {
@@ -43,6 +56,7 @@ const nativeComponents = {
   DateTimePicker,
   OptionPicker,
   Pager,
+  PdfView,
 };
 
 function PhoneApp() {

@@ -7,9 +7,17 @@ import packageManifest from '../package.json';
 import App from '../src/screens/App';
 import FakeBilling from './billing.fake';
 import {seedEmptyStorage} from './samples/seed';
+import {
+  createBrowserDocumentPicker,
+  createBrowserShareSheet,
+} from './services/browser_transfers';
+import BrowserFileSystem from './services/BrowserFileSystem';
+import BrowserImagePicker from './services/BrowserImagePicker';
 import BrowserLifecycle from './services/BrowserLifecycle';
+import BrowserPdfRenderer from './services/BrowserPdfRenderer';
 import {createPreviewClock} from './services/clock';
 import FaultyStorage from './services/FaultyStorage';
+import MemoryZipArchive from './services/MemoryZipArchive';
 import Overlays, {dialog, toast} from './services/overlays';
 import Blur from './views/blur';
 import ContextMenu from './views/context_menu';
@@ -17,10 +25,12 @@ import DateTimePicker from './views/date_time_picker';
 import {suppressClicksAfterDrags} from './views/drag_gestures';
 import OptionPicker from './views/option_picker';
 import Pager from './views/pager';
+import PdfView from './views/pdf_view';
 import './preview.css';
 
 const parameters = new URLSearchParams(window.location.search);
 const clock = createPreviewClock(parameters.get('today'));
+const fileSystem = new BrowserFileSystem();
 
 const services = {
   appLifecycle: new BrowserLifecycle(),
@@ -34,11 +44,17 @@ const services = {
   crashReporter: {setAnonymousId: noop, reportError: noop},
   createUuid,
   dialog,
+  documentPicker: createBrowserDocumentPicker(fileSystem),
+  fileSystem,
   getDeviceLocale: () => parameters.get('language') ?? navigator.language,
+  imagePicker: new BrowserImagePicker(),
   initialWindowMetrics: null,
+  pdfRenderer: new BrowserPdfRenderer(fileSystem),
   random: Math.random,
+  shareSheet: createBrowserShareSheet(fileSystem),
   storage: new FaultyStorage(createAsyncStorage('yohashira')),
   toast,
+  zipArchive: new MemoryZipArchive(fileSystem),
 };
 
 const nativeComponents = {
@@ -47,6 +63,7 @@ const nativeComponents = {
   DateTimePicker,
   OptionPicker,
   Pager,
+  PdfView,
 };
 
 function PreviewApp() {

@@ -1,4 +1,6 @@
 import MemoryFileSystem from '../../dev/services/MemoryFileSystem';
+import MemoryZipArchive from '../../dev/services/MemoryZipArchive';
+import {createReportServices} from './report_services';
 
 const PICKER_COPY_PATH = '/cache/picker/picked_file';
 
@@ -6,7 +8,9 @@ const PICKER_COPY_PATH = '/cache/picker/picked_file';
 export function createFileServices() {
   const fileSystem = new MemoryFileSystem();
   return {
+    ...createReportServices(fileSystem),
     fileSystem,
+    zipArchive: new MemoryZipArchive(fileSystem),
     shareSheet: {
       hasSaveTarget: true,
       shareFile: jest.fn(async () => 'completed'),

@@ -3,6 +3,7 @@ import {createSeededRandom, createSeededUuid} from '../../dev/samples/random';
 import FaultyStorage from '../../dev/services/FaultyStorage';
 import MemoryStorage from '../../dev/services/MemoryStorage';
 import Database from '../../src/storage/Database';
+import {createFileServices} from './file_services';
 
 function createAppLifecycle() {
   const listeners = new Set();
@@ -21,13 +22,17 @@ function createAppLifecycle() {
 export function createTestServices(overrides) {
   const uuidRandom = createSeededRandom(2);
   return {
+    ...createFileServices(),
     appLifecycle: createAppLifecycle(),
     appVersion: '1.0.0',
     billing: new FakeBilling(),
     clock: {now: () => Date.now()},
     crashReporter: {setAnonymousId: jest.fn(), reportError: jest.fn()},
     createUuid: () => createSeededUuid(uuidRandom),
-    dialog: {requestConfirmation: jest.fn(async () => true)},
+    dialog: {
+      requestConfirmation: jest.fn(async () => true),
+      requestChoice: jest.fn(async () => null),
+    },
     getDeviceLocale: () => 'en-GB',
     initialWindowMetrics: {
       frame: {x: 0, y: 0, width: 390, height: 844},

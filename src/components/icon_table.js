@@ -21,23 +21,34 @@ import CircleX from 'lucide-react-native/icons/circle-x';
 import Clock from 'lucide-react-native/icons/clock';
 import Coins from 'lucide-react-native/icons/coins';
 import Columns2 from 'lucide-react-native/icons/columns-2';
+import Download from 'lucide-react-native/icons/download';
 import Equal from 'lucide-react-native/icons/equal';
 import ExternalLink from 'lucide-react-native/icons/external-link';
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import FileText from 'lucide-react-native/icons/file-text';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import Heart from 'lucide-react-native/icons/heart';
+import Image from 'lucide-react-native/icons/image';
 import Info from 'lucide-react-native/icons/info';
 import Lock from 'lucide-react-native/icons/lock';
+import MessageSquare from 'lucide-react-native/icons/message-square';
 import Minus from 'lucide-react-native/icons/minus';
 import MoveHorizontal from 'lucide-react-native/icons/move-horizontal';
 import Pause from 'lucide-react-native/icons/pause';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Play from 'lucide-react-native/icons/play';
 import Plus from 'lucide-react-native/icons/plus';
+import Presentation from 'lucide-react-native/icons/presentation';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
+import Share from 'lucide-react-native/icons/share';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
+import Table from 'lucide-react-native/icons/table';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Users from 'lucide-react-native/icons/users';
@@ -55,6 +66,8 @@ export const ICONS = {
   calendarAdd: {Svg: CalendarPlus, symbol: 'calendar.badge.plus'},
   check: {Svg: Check, symbol: 'checkmark'},
   checkCircle: {Svg: CircleCheck, symbol: 'checkmark.circle'},
+  checkboxOff: {Svg: Square, symbol: 'square'},
+  checkboxOn: {Svg: SquareCheck, symbol: 'checkmark.square.fill'},
   chevronDown: {Svg: ChevronDown, symbol: 'chevron.down'},
   chevronRight: {Svg: ChevronRight, symbol: 'chevron.right'},
   chevronUp: {Svg: ChevronUp, symbol: 'chevron.up'},
@@ -70,16 +83,24 @@ export const ICONS = {
   drill: {Svg: GraduationCap, symbol: 'graduationcap'},
   edit: {Svg: Pencil, symbol: 'pencil'},
   equal: {Svg: Equal, symbol: 'equal'},
+  export: {Svg: Share, symbol: 'square.and.arrow.up'},
   externalLink: {Svg: ExternalLink, symbol: 'arrow.up.right.square'},
   help: {Svg: CircleQuestionMark, symbol: 'questionmark.circle'},
+  hide: {Svg: EyeOff, symbol: 'eye.slash'},
+  image: {Svg: Image, symbol: 'photo'},
+  import: {Svg: Download, symbol: 'square.and.arrow.down'},
   info: {Svg: Info, symbol: 'info.circle'},
   lock: {Svg: Lock, symbol: 'lock'},
   love: {Svg: Heart, symbol: 'heart'},
   menu: {Svg: CircleEllipsis, symbol: 'ellipsis.circle'},
+  message: {Svg: MessageSquare, symbol: 'text.bubble'},
+  method: {Svg: SlidersHorizontal, symbol: 'slider.horizontal.3'},
   minus: {Svg: Minus, symbol: 'minus'},
   money: {Svg: Coins, symbol: 'yensign.circle'},
   pause: {Svg: Pause, symbol: 'pause'},
   play: {Svg: Play, symbol: 'play'},
+  presentation: {Svg: Presentation, symbol: 'person.crop.rectangle'},
+  preview: {Svg: Eye, symbol: 'eye'},
   reset: {Svg: RotateCcw, symbol: 'arrow.counterclockwise'},
   scroll: {Svg: ScrollText, symbol: 'scroll'},
   search: {Svg: Search, symbol: 'magnifyingglass'},
@@ -87,6 +108,7 @@ export const ICONS = {
   sort: {Svg: ArrowUpDown, symbol: 'arrow.up.arrow.down'},
   subscription: {Svg: BadgeCheck, symbol: 'checkmark.seal'},
   swap: {Svg: ArrowLeftRight, symbol: 'arrow.left.arrow.right'},
+  table: {Svg: Table, symbol: 'tablecells'},
   warning: {Svg: TriangleAlert, symbol: 'exclamationmark.triangle'},
   work: {Svg: Briefcase, symbol: 'briefcase'},
 };

@@ -6,6 +6,7 @@ import {HistoryEntrySchema} from './schemas/history_entry';
 import {NameFormSchema, NameOverrideSchema} from './schemas/name';
 import {NoteSchema} from './schemas/note';
 import {PreferencesSchema} from './schemas/preferences';
+import {SettingsSchema} from './schemas/settings';
 
 /**
  * Every kind of stored record.
@@ -22,6 +23,7 @@ export const RECORD_TYPES = {
   nameOverride: {schema: NameOverrideSchema, scope: 'client', idField: 'id'},
   nameForm: {schema: NameFormSchema, scope: 'client'},
   drillStat: {schema: DrillStatSchema, scope: 'database', idField: 'date'},
+  settings: {schema: SettingsSchema, scope: 'database'},
   chartCache: {schema: ChartCacheSchema, scope: 'client', isDerived: true},
   entitlement: {schema: EntitlementSchema, scope: 'device'},
   preferences: {schema: PreferencesSchema, scope: 'device'},

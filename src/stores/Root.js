@@ -1,18 +1,23 @@
 import {delay} from 'es-toolkit/promise/delay';
 import {Mutex} from 'es-toolkit/promise/mutex';
 import {addDisposer, flow, getEnv, types} from 'mobx-state-tree';
-import {DEFAULT_CALCULATION_METHOD} from '../bazi/calculation_method';
 import {calculateChart, getBirthInput} from '../bazi/chart';
 import Database from '../storage/Database';
 import {sweepOrphans} from '../storage/orphan_sweep';
+import Backup from './Backup';
+import Branding from './Branding';
 import Calendar from './Calendar';
 import Clients from './Clients';
 import ClientSearch from './ClientSearch';
 import Comparison from './Comparison';
+import CsvTransfer from './CsvTransfer';
 import Drill from './Drill';
+import Files from './Files';
 import Workspace from './models/Workspace';
 import Preferences from './Preferences';
+import Presentation from './Presentation';
 import SearchIndex from './SearchIndex';
+import Settings from './Settings';
 import Subscription from './Subscription';
 
 const Root = types
@@ -29,11 +34,17 @@ const Root = types
     searchIndex: types.optional(SearchIndex, {}),
     comparison: types.optional(Comparison, {}),
     drill: types.optional(Drill, {}),
+    settings: types.optional(Settings, {}),
+    files: types.optional(Files, {}),
+    backup: types.optional(Backup, {}),
+    branding: types.optional(Branding, {}),
+    csvTransfer: types.optional(CsvTransfer, {}),
+    presentation: types.optional(Presentation, {}),
     workspaces: types.map(Workspace),
   })
   .views(self => ({
     get calculationMethod() {
-      return DEFAULT_CALCULATION_METHOD;
+      return self.settings.calculationMethod;
     },
 
     get hasUnsavedChanges() {
@@ -63,12 +74,14 @@ const Root = types
           yield database.open();
           yield self.preferences.load();
           yield self.subscription.load();
+          yield self.settings.load();
           yield self.clients.load();
         } catch {
           self.status = 'failed';
           return;
         }
         self.status = 'ready';
+        self.files.clearTransfers();
         // Lets the first screen render.
         yield delay(0);
         self.subscription.startChecking();

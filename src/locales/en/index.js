@@ -1,10 +1,13 @@
+import backup from './backup';
 import basis from './basis';
 import board from './board';
+import branding from './branding';
 import clients from './clients';
 import common from './common';
 import compare from './compare';
 import compatibility from './compatibility';
 import crash from './crash';
+import csv from './csv';
 import drill from './drill';
 import format from './format';
 import help from './help';
@@ -12,9 +15,13 @@ import learn from './learn';
 import legal from './legal';
 import luck from './luck';
 import marriage from './marriage';
+import method from './method';
 import monthly from './monthly';
 import name from './name';
 import notes from './notes';
+import presentation from './presentation';
+import report from './report';
+import reportBuilder from './report_builder';
 import scores from './scores';
 import settings from './settings';
 import subscription from './subscription';
@@ -26,13 +33,16 @@ import validation from './validation';
 import workspace from './workspace';
 
 export default {
+  backup,
   basis,
   board,
+  branding,
   clients,
   common,
   compare,
   compatibility,
   crash,
+  csv,
   drill,
   format,
   help,
@@ -40,9 +50,13 @@ export default {
   legal,
   luck,
   marriage,
+  method,
   monthly,
   name,
   notes,
+  presentation,
+  report,
+  reportBuilder,
   scores,
   settings,
   subscription,

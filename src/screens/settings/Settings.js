@@ -8,7 +8,11 @@ import ScrollPage from '../../components/layout/scroll_page';
 import Section from '../../components/layout/section';
 import AppText from '../../components/text/app_text';
 import {SPACING} from '../../theme/metrics';
+import BackupSection from './backup_section';
+import BrandingSection from './branding_section';
+import CsvSection from './csv_section';
 import LanguageSection from './language_section';
+import MethodSection from './method_section';
 import SubscriptionSection from './subscription_section';
 
 export default function Settings({navigation}) {
@@ -17,6 +21,10 @@ export default function Settings({navigation}) {
   return (
     <ScrollPage contentStyle={styles.content}>
       <SubscriptionSection />
+      <BrandingSection />
+      <MethodSection />
+      <BackupSection />
+      <CsvSection />
       <LanguageSection />
       <Section title={t('settings.about')}>
         <CardList>

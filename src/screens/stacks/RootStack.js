@@ -8,10 +8,15 @@ import CloseButton from '../../components/header/close_button';
 import {renderScreenFrame} from '../../components/layout/screen_frame';
 import {TEXT_VARIANTS} from '../../theme/typography';
 import ClientEditor from '../clients/ClientEditor';
+import Backup from '../data/Backup';
+import CsvImport from '../data/CsvImport';
 import HistoryEntryEditor from '../journal/HistoryEntryEditor';
 import NoteEditor from '../journal/NoteEditor';
 import Drill from '../learn/Drill';
 import Help from '../learn/Help';
+import ReportBuilder from '../report/ReportBuilder';
+import Branding from '../settings/Branding';
+import CalculationMethod from '../settings/CalculationMethod';
 import Disclaimer from '../settings/Disclaimer';
 import Licenses from '../settings/Licenses';
 import Paywall from '../subscription/Paywall';
@@ -79,6 +84,31 @@ export default function RootStack() {
               name="Help"
               component={Help}
               options={{title: t('help.title')}}
+            />
+            <Stack.Screen
+              name="ReportBuilder"
+              component={ReportBuilder}
+              options={{title: t('reportBuilder.title')}}
+            />
+            <Stack.Screen
+              name="Branding"
+              component={Branding}
+              options={{title: t('branding.title')}}
+            />
+            <Stack.Screen
+              name="Backup"
+              component={Backup}
+              options={{title: t('backup.title')}}
+            />
+            <Stack.Screen
+              name="CsvImport"
+              component={CsvImport}
+              options={{title: t('csv.title')}}
+            />
+            <Stack.Screen
+              name="CalculationMethod"
+              component={CalculationMethod}
+              options={{title: t('method.title')}}
             />
           </Stack.Group>
           <Stack.Group

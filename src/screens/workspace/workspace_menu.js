@@ -18,6 +18,13 @@ export default function WorkspaceMenu({client}) {
 
   const actions = [
     {
+      id: 'report',
+      title: t('reportBuilder.title'),
+      icon: 'document',
+      onPress: () =>
+        navigation.navigate('ReportBuilder', {clientId: client.id}),
+    },
+    {
       id: 'recordReading',
       title: t('notes.recordReading'),
       icon: 'calendarAdd',

@@ -8,6 +8,7 @@ import {createExclusiveFlow} from '../exclusive_flow';
 import Journal from './Journal';
 import NameAnalysis from './NameAnalysis';
 import NoteDraft from './NoteDraft';
+import Report from './Report';
 
 const INITIAL_TAB_ID = 'board';
 
@@ -22,6 +23,7 @@ const Workspace = types
     activeTabId: INITIAL_TAB_ID,
     partnerClientId: types.maybeNull(types.string),
     nameAnalysis: types.optional(NameAnalysis, {}),
+    report: types.optional(Report, {}),
     journal: types.optional(Journal, {}),
     noteDraft: types.optional(NoteDraft, {}),
   })
@@ -85,6 +87,7 @@ const Workspace = types
           clientId: self.clientId,
         });
         yield self.journal.load();
+        yield self.report.load();
         yield self.nameAnalysis.load();
       }),
 
@@ -122,6 +125,7 @@ const Workspace = types
         self.activeTabId = INITIAL_TAB_ID;
         self.chartCache = null;
         self.journal.unload();
+        self.report.unload();
         self.nameAnalysis.unload();
         self.noteDraft.loadTodaysNote();
       },

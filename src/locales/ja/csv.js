@@ -1,0 +1,1 @@
+export default {title: 'CSVから取り込む'};

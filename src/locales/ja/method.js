@@ -1,0 +1,1 @@
+export default {title: '計算方法の設定'};

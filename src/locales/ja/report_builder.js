@@ -1,0 +1,1 @@
+export default {title: '鑑定書を作成'};

@@ -1,0 +1,5 @@
+import {types} from 'mobx-state-tree';
+
+const Presentation = types.model('Presentation').actions(() => ({}));
+
+export default Presentation;
