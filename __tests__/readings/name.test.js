@@ -1,9 +1,10 @@
 import {range} from 'es-toolkit/math/range';
 import {createSeededRandom, pickInteger} from '../../dev/samples/random';
+import {calculateChart} from '../../src/bazi/chart';
 import i18n from '../../src/locales/i18n';
 import {analyzeName} from '../../src/name_analysis/analysis';
 import {describeNameResults} from '../../src/readings/name';
-import {buildClient} from '../support/builders';
+import {buildBirthInput, buildClient} from '../support/builders';
 import {
   READING_CASES,
   buildSeededCharts,
@@ -45,3 +46,14 @@ it.each(READING_CASES)(
     expect(descriptions.flatMap(listUnresolvedTexts)).toEqual([]);
   },
 );
+
+it('refers to the earlier grid when a number recurs', () => {
+  const {results} = analyzeName(
+    {familyName: '林', givenName: '誠'},
+    calculateChart(buildBirthInput()),
+  );
+
+  const {grids} = describeNameResults(i18n.getFixedT('en'), results);
+
+  expect(grids[4].meaning).toMatch(/^The Person grid has the same number/);
+});

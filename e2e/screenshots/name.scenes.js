@@ -13,6 +13,7 @@ test('name', async ({app, page, captureScreen}) => {
   await app.pressButton('common.save');
   await captureScreen('name_editor');
   await app.pressButton('common.close');
+  await page.getByTestId('sheet').waitFor({state: 'detached'});
   await app
     .getControl('heading', 'name.threeTalents.title')
     .evaluate(heading => heading.scrollIntoView());

@@ -4,21 +4,40 @@ import {GRID_IDS, rateGridNumber} from '../name_analysis/grids';
 
 export const POLARITY_SYMBOLS = {yang: '○', yin: '●'};
 
-function describeGrid(t, gridId, number) {
-  // The whole family shares the heaven grid, so it is not rated.
-  const rating = gridId === 'heaven' ? 'unrated' : rateGridNumber(number);
+function describeGridNumber(t, grids, gridId) {
+  const number = grids[gridId];
+  if (gridId === 'heaven') {
+    return {
+      rating: 'unrated',
+      title: t('name.heavenTitle'),
+      meaning: t('name.heavenMeaning'),
+    };
+  }
+  // A number that recurs refers to its first grid, so that no meaning is printed twice.
+  const firstGridId = GRID_IDS.find(
+    id => id !== 'heaven' && grids[id] === number,
+  );
   return {
-    gridId,
-    number,
-    rating,
-    label: t(`name.grids.${gridId}.label`),
-    scope: t(`name.grids.${gridId}.scope`),
-    ratingLabel: t(`name.ratings.${rating}`),
+    rating: rateGridNumber(number),
     title: t(`name.numbers.${number}.title`),
     meaning:
-      rating === 'unrated'
-        ? t('name.heavenMeaning')
-        : t(`name.numbers.${number}.meaning`),
+      firstGridId === gridId
+        ? t(`name.numbers.${number}.meaning`)
+        : t(`name.repeatedMeanings.${gridId}`, {
+            grid: t(`name.grids.${firstGridId}.label`),
+          }),
+  };
+}
+
+function describeGrid(t, grids, gridId) {
+  const description = describeGridNumber(t, grids, gridId);
+  return {
+    ...description,
+    gridId,
+    number: grids[gridId],
+    label: t(`name.grids.${gridId}.label`),
+    scope: t(`name.grids.${gridId}.scope`),
+    ratingLabel: t(`name.ratings.${description.rating}`),
   };
 }
 
@@ -77,7 +96,7 @@ export function describeNameResults(
   {grids, threeTalents, yinYang, crossCheck},
 ) {
   return {
-    grids: GRID_IDS.map(gridId => describeGrid(t, gridId, grids[gridId])),
+    grids: GRID_IDS.map(gridId => describeGrid(t, grids, gridId)),
     threeTalents: {
       elements: threeTalents.elements,
       links: threeTalents.links.map(link => describeLink(t, link)),

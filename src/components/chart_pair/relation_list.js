@@ -79,6 +79,11 @@ export default function RelationList({
   const {t} = useTranslation();
   return (
     <CardList aria-label={t('compare.relationsTitle')}>
+      <SwitchRow
+        label={t('compare.showAllTypes')}
+        value={showsAllTypes}
+        onChange={onChangeShowsAllTypes}
+      />
       {relations.map(relation => (
         <RelationRow
           key={relation.id}
@@ -95,11 +100,6 @@ export default function RelationList({
             : t('compare.noPrimaryRelations')}
         </AppText>
       )}
-      <SwitchRow
-        label={t('compare.showAllTypes')}
-        value={showsAllTypes}
-        onChange={onChangeShowsAllTypes}
-      />
     </CardList>
   );
 }

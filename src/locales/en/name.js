@@ -53,6 +53,15 @@ export default {
     caution: 'Take care',
     unrated: 'Not rated',
   },
+  repeatedMeanings: {
+    earth:
+      'The {{grid}} grid has the same number, and its traits show clearly from an early age.',
+    outer:
+      'The {{grid}} grid has the same number, and its traits carry over into how you deal with people.',
+    total:
+      'The {{grid}} grid has the same number, so its traits outlast any one stage and become a lifelong theme.',
+  },
+  heavenTitle: 'The family number',
   heavenMeaning:
     'Everyone with this family name shares the number, so it is not rated on its own. The three talents read how it bears on the person grid.',
   numbers,

@@ -51,6 +51,14 @@ export default {
     caution: '注意',
     unrated: '吉凶なし',
   },
+  repeatedMeanings: {
+    earth: '{{grid}}と同じ数です。その持ち味は、若い頃からはっきり表れます。',
+    outer:
+      '{{grid}}と同じ数です。その持ち味は、人との付き合い方にもそのまま表れます。',
+    total:
+      '{{grid}}と同じ数です。その持ち味は一時期にとどまらず、生涯を通じた主題になります。',
+  },
+  heavenTitle: '家系の数',
   heavenMeaning:
     '同じ姓の家族に共通する数なので、単独では吉凶をみません。人格との関係を、三才で読みます。',
   numbers,
