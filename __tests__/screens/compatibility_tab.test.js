@@ -130,5 +130,5 @@ it.each([
   await openCompatibility({services: createServices()});
 
   expect(screen.getByRole('button', {name: 'Upgrade'})).toBeOnTheScreen();
-  expect(screen.queryByRole('button', {name: 'Choose a partner'})).toBeNull();
+  expect(screen.queryByRole('heading', {name: 'Summary'})).toBeNull();
 });

@@ -1,3 +1,4 @@
+import {expect} from '@playwright/test';
 import {CLIENT} from '../support/clients';
 import {test} from './fixtures';
 
@@ -9,6 +10,10 @@ test('name', async ({app, page, captureScreen}) => {
   await app.pressButton('name.editor.increase');
   await app.pressButton('common.save');
   await page.getByRole('button', {name: /^恵/}).click();
+  // Focusing the input while the sheet slides in makes the browser scroll the sheet's container.
+  await expect(app.getControl('button', 'common.save')).toBeInViewport({
+    ratio: 1,
+  });
   await app.getControl('textbox', 'name.editor.label').fill('65');
   await app.pressButton('common.save');
   await captureScreen('name_editor');

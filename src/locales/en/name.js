@@ -88,12 +88,12 @@ export default {
       title: 'Person and earth: home and foundations',
       same: 'Person and earth share an element. What you feel and how you act seldom differ, and you can be yourself with those close to you. Familiar surroundings restore you.',
       generating: {
-        down: 'The person grid feeds earth, so caring for family and juniors firms the ground beneath you. The trouble you take comes back as a comfortable home.',
-        up: 'Earth feeds the person grid, so you draw on early lessons and on the people nearest you. When in doubt, go back to where you started.',
+        down: 'The person grid feeds the earth grid, so caring for family and juniors firms the ground beneath you. The trouble you take comes back as a comfortable home.',
+        up: 'The earth grid feeds the person grid, so you draw on early lessons and on the people nearest you. When in doubt, go back to where you started.',
       },
       controlling: {
-        down: 'The person grid restrains earth, so you tend to expect those closest to do things your way. Home grows steadier when you hand something over and wait.',
-        up: 'Earth restrains the person grid, so chores and old habits can tie your hands. Sharing out duties and guarding some time of your own brings relief.',
+        down: 'The person grid restrains the earth grid, so you tend to expect those closest to do things your way. Home grows steadier when you hand something over and wait.',
+        up: 'The earth grid restrains the person grid, so chores and old habits can tie your hands. Sharing out duties and guarding some time of your own brings relief.',
       },
     },
   },

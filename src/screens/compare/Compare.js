@@ -17,7 +17,11 @@ import SwapButton from './swap_button';
 const ComparisonPage = observer(function ComparisonPage({onOpenPicker}) {
   const {t} = useTranslation();
   const store = useStore();
-  const {selectedClients, isComplete} = store.comparison;
+  // A locked screen previews two of the user's own charts behind the blur.
+  const selectedClients = store.subscription.canUse('compare')
+    ? store.comparison.selectedClients
+    : store.clients.sorted.slice(0, 2);
+  const emptySideIndex = selectedClients.findIndex(client => !client);
 
   if (store.clients.count < 2) {
     return (
@@ -41,8 +45,7 @@ const ComparisonPage = observer(function ComparisonPage({onOpenPicker}) {
     </Row>
   );
 
-  if (!isComplete) {
-    const emptySideIndex = selectedClients.findIndex(client => !client);
+  if (emptySideIndex !== -1) {
     return (
       <ScrollPage>
         {selects}

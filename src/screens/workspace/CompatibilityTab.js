@@ -82,9 +82,12 @@ function NoPartner({onOpenPicker}) {
 
 export default observer(function CompatibilityTab({workspace, client, chart}) {
   const {t} = useTranslation();
-  const {clients} = useStore();
+  const {clients, subscription} = useStore();
   const sheetRef = useRef(null);
-  const {partner} = workspace;
+  // A locked tab previews the reading with another client behind the blur.
+  const partner = subscription.canUse('compatibility')
+    ? workspace.partner
+    : clients.sorted.find(({id}) => id !== client.id);
   const openPicker = () => sheetRef.current.show();
 
   if (clients.count < 2) {

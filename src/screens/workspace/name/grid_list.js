@@ -31,18 +31,18 @@ function GridRow({grid}) {
             {number}
           </AppText>
         </View>
-        <View style={rowStyles.fill}>
-          <Row justify="space-between" gap="xs" canWrap>
+        <Row justify="space-between" gap="xs" canWrap style={rowStyles.fill}>
+          <View style={styles.titles}>
             <AppText isBold>{title}</AppText>
-            <Badge
-              label={ratingLabel}
-              tone={rating === 'fortunate' ? 'accent' : 'neutral'}
-            />
-          </Row>
-          <AppText variant="caption" color="textSecondary">
-            {scope}
-          </AppText>
-        </View>
+            <AppText variant="caption" color="textSecondary">
+              {scope}
+            </AppText>
+          </View>
+          <Badge
+            label={ratingLabel}
+            tone={rating === 'fortunate' ? 'accent' : 'neutral'}
+          />
+        </Row>
       </Row>
       <AppText variant="reading">{meaning}</AppText>
     </View>
@@ -63,5 +63,6 @@ export default function GridList({grids}) {
 
 const styles = StyleSheet.create({
   number: {minWidth: 44, alignItems: 'center'},
+  titles: {maxWidth: '100%'},
   digits: {lineHeight: 34},
 });
