@@ -60,7 +60,7 @@ it('shows the hidden-stem table of the selected method', () => {
 it('has text for every method value and every scoring condition', () => {
   const methodKeys = Object.entries(CALCULATION_METHOD_OPTIONS).flatMap(
     ([setting, values]) =>
-      values.map(value => `help.settings.${setting}.${value}.description`),
+      values.map(value => `method.settings.${setting}.${value}.description`),
   );
   const conditionKeys = [BOND_POINTS, ...Object.values(SCORE_RULES)]
     .flatMap(Object.keys)

@@ -3,6 +3,7 @@ import {
   BOUNDARY_MARGIN_MINUTES,
   findBoundaryNotices,
 } from '../bazi/boundary_notices';
+import {CALCULATION_METHOD_OPTIONS} from '../bazi/calculation_method';
 import {
   formatJstInstant,
   formatPlaceName,
@@ -10,6 +11,14 @@ import {
   joinParts,
 } from '../locales/formatters';
 import {toDateString, toJstWallTime, toTimeString} from '../utils/dates';
+
+/** Returns `{label, value}` for each setting of `calculationMethod`. */
+export function describeCalculationMethod(t, calculationMethod) {
+  return Object.keys(CALCULATION_METHOD_OPTIONS).map(setting => ({
+    label: t(`method.settings.${setting}.label`),
+    value: t(`method.settings.${setting}.${calculationMethod[setting]}.name`),
+  }));
+}
 
 /** Returns the term entry in force at birth, such as 立夏 5月5日 16:02. */
 export function describeTermEntry(t, {termEntry}) {

@@ -33,9 +33,11 @@ export default observer(function Help() {
       <Section title={t('help.methodInUse')}>
         <CardList>
           {Object.entries(method).map(([setting, value]) => (
-            <FactRow key={setting} label={t(`help.settings.${setting}.label`)}>
+            <FactRow
+              key={setting}
+              label={t(`method.settings.${setting}.label`)}>
               <AppText align="right" style={rowStyles.fill}>
-                {t(`help.settings.${setting}.${value}.name`)}
+                {t(`method.settings.${setting}.${value}.name`)}
               </AppText>
             </FactRow>
           ))}

@@ -76,7 +76,7 @@ export function HiddenStemsHelp({method: {hiddenStemTable}}) {
   return (
     <>
       <Paragraph>
-        {t(`help.settings.hiddenStemTable.${hiddenStemTable}.description`)}
+        {t(`method.settings.hiddenStemTable.${hiddenStemTable}.description`)}
       </Paragraph>
       <HelpTable
         isCentered

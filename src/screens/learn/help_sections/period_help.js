@@ -41,7 +41,7 @@ export function LuckHelp({method: {luckRounding}}) {
         {t('help.luck.startAge', {dayCount: DAYS_PER_LUCK_YEAR})}
       </Paragraph>
       <Paragraph>
-        {t(`help.settings.luckRounding.${luckRounding}.description`)}
+        {t(`method.settings.luckRounding.${luckRounding}.description`)}
       </Paragraph>
       <Paragraph>
         {t('help.luck.periods', {

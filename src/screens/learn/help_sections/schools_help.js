@@ -14,11 +14,13 @@ function MethodOption({setting, value, isInUse}) {
   return (
     <View accessible>
       <Row canWrap>
-        <AppText isBold>{t(`help.settings.${setting}.${value}.name`)}</AppText>
+        <AppText isBold>
+          {t(`method.settings.${setting}.${value}.name`)}
+        </AppText>
         {isInUse && <Badge tone="accent" label={t('help.schools.inUse')} />}
       </Row>
       <AppText variant="footnote" color="textSecondary">
-        {t(`help.settings.${setting}.${value}.description`)}
+        {t(`method.settings.${setting}.${value}.description`)}
       </AppText>
     </View>
   );
@@ -31,7 +33,7 @@ export function SchoolsHelp({method}) {
       <Paragraph>{t('help.schools.introduction')}</Paragraph>
       {Object.entries(CALCULATION_METHOD_OPTIONS).map(([setting, values]) => (
         <Fragment key={setting}>
-          <SectionHeading title={t(`help.settings.${setting}.label`)} />
+          <SectionHeading title={t(`method.settings.${setting}.label`)} />
           {values.map(value => (
             <MethodOption
               key={value}

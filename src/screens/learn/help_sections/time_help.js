@@ -18,7 +18,7 @@ export function TimeHelp({method: {timeCorrection}}) {
   return (
     <>
       <Paragraph>
-        {t(`help.settings.timeCorrection.${timeCorrection}.description`)}
+        {t(`method.settings.timeCorrection.${timeCorrection}.description`)}
       </Paragraph>
       {timeCorrection !== 'none' && (
         <Paragraph>
@@ -67,7 +67,7 @@ export function BoundariesHelp({method: {lateRatHour}}) {
       <Paragraph>{t('help.boundaries.yearAndMonth')}</Paragraph>
       <Paragraph>{t('help.boundaries.dayAndHour')}</Paragraph>
       <Paragraph>
-        {t(`help.settings.lateRatHour.${lateRatHour}.description`)}
+        {t(`method.settings.lateRatHour.${lateRatHour}.description`)}
       </Paragraph>
       <Paragraph>
         {t('help.boundaries.notice', {minutes: BOUNDARY_MARGIN_MINUTES})}
