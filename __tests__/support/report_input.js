@@ -1,0 +1,37 @@
+import {calculateChart, getBirthInput} from '../../src/bazi/chart';
+import {findTermEntry} from '../../src/bazi/solar_terms';
+import {REPORT_SECTIONS} from '../../src/documents/report/model';
+import i18n from '../../src/locales/i18n';
+import {analyzeName} from '../../src/name_analysis/analysis';
+import {buildClient, buildNote, buildPartner} from './builders';
+
+const TODAY = '2027-01-08';
+
+/** Returns the input of buildReport for a full report, with charts that follow the two clients. */
+export function buildReportInput({
+  language = 'ja',
+  client = buildClient(),
+  partnerClient = buildPartner(),
+  calculationMethod,
+  ...overrides
+} = {}) {
+  const [chart, partnerChart] = [client, partnerClient].map(person =>
+    calculateChart(getBirthInput(person), calculationMethod),
+  );
+  return {
+    t: i18n.getFixedT(language),
+    today: TODAY,
+    termEntry: findTermEntry(Date.parse(TODAY)),
+    sections: REPORT_SECTIONS,
+    client,
+    chart,
+    partner: {client: partnerClient, chart: partnerChart},
+    nameAnalysis: analyzeName(client, chart),
+    notes: [buildNote()],
+    businessName: '月見堂 鑑定室',
+    logoDataUri: null,
+    message: null,
+    topicEdits: {},
+    ...overrides,
+  };
+}

@@ -1,0 +1,77 @@
+import {DISPLAY_POSITIONS} from '../../../bazi/cycle';
+import {formatFullName} from '../../../locales/formatters';
+import {
+  describePairRelation,
+  describeUnknownHours,
+  formatPairNames,
+  listPairRelations,
+} from '../../../readings/chart_pair';
+import {
+  describeCompatibility,
+  readCompatibility,
+} from '../../../readings/compatibility';
+import {
+  addHeading,
+  buildPassage,
+  buildPillarTiles,
+  describeStemRole,
+} from '../blocks';
+
+function buildSide(t, {client, chart: {pillars}}) {
+  return {
+    name: formatFullName(client),
+    honorific: t('report.honorific'),
+    pillars: DISPLAY_POSITIONS.map(position => ({
+      label: t(`terms.position.${position}`),
+      stemRole: pillars[position]
+        ? describeStemRole(t, pillars[position])
+        : t('clients.unknownTime'),
+      tiles: buildPillarTiles(t, pillars[position]),
+    })),
+  };
+}
+
+function buildSummaryBlocks(t, {title, passages}) {
+  return addHeading(
+    {title},
+    passages.map(({text, basis}) =>
+      buildPassage({
+        paragraphs: [text],
+        basis: t('basis.line', {items: basis.join(t('basis.separator'))}),
+      }),
+    ),
+  );
+}
+
+/** The partner is another client, so their birth date, time and place are not printed. */
+export function buildCompatibilityBlocks({t, client, chart, partner}) {
+  if (!partner) {
+    return [];
+  }
+  const names = formatPairNames(t, client, partner.client);
+  const {headline, sections} = describeCompatibility(
+    t,
+    readCompatibility(chart, partner.chart),
+    names,
+  );
+  const relations = listPairRelations(chart, partner.chart);
+  const twinBoards = {
+    type: 'twinBoards',
+    headline,
+    sides: [buildSide(t, {client, chart}), buildSide(t, partner)],
+    diagramLabel: t('report.twinBoardsLabel'),
+    relationsTitle: t('compare.relationsTitle'),
+    relations: relations.map(relation => ({
+      ...relation,
+      text: describePairRelation(t, relation, names),
+    })),
+    notes: [
+      relations.length === 0 && t('compare.noPrimaryRelations'),
+      ...describeUnknownHours(t, [chart, partner.chart], names),
+    ].filter(Boolean),
+  };
+  return [
+    twinBoards,
+    ...sections.flatMap(section => buildSummaryBlocks(t, section)),
+  ];
+}
