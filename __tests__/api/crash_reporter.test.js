@@ -9,14 +9,16 @@ import ExceptionsManager from 'react-native/Libraries/Core/ExceptionsManager';
 import NativeExceptionsManager from 'react-native/Libraries/Core/NativeExceptionsManager';
 import CrashReporter from '../../src/api/CrashReporter';
 import {launchApp, pressButton} from '../support/app';
+import {buildClient} from '../support/builders';
 import {buildReleaseError, SANITIZED_STACK} from '../support/errors';
+import {nativeComponents} from '../support/native_components';
 import {createTestServices} from '../support/services';
 
 jest.mock('@react-native-firebase/app', () => ({getApps: jest.fn()}));
 jest.mock('@react-native-firebase/crashlytics', () => ({
   getCrashlytics: jest.fn(),
   recordError: jest.fn(),
-  setUserId: jest.fn(async () => null),
+  setUserId: jest.fn(),
 }));
 jest.mock('react-native/Libraries/Core/NativeExceptionsManager', () => ({
   __esModule: true,
@@ -50,6 +52,7 @@ let rejectionTracker;
 beforeEach(() => {
   jest.clearAllMocks();
   jest.spyOn(console, 'error').mockImplementation(() => {});
+  ExceptionsManager.unstable_setExceptionDecorator(null);
   globalHandler = ExceptionsManager.handleException;
   global.ErrorUtils = {
     getGlobalHandler: () => globalHandler,
@@ -62,11 +65,16 @@ beforeEach(() => {
       rejectionTracker = tracker;
     },
   };
+  setUserId.mockResolvedValue(null);
   getApps.mockReturnValue([{name: '[DEFAULT]'}]);
   getCrashlytics.mockImplementation(() => {
     globalHandler = firebaseHandler;
     return crashlytics;
   });
+});
+
+afterEach(() => {
+  jest.restoreAllMocks();
 });
 
 function runAsReleaseBuild(operation) {
@@ -125,14 +133,12 @@ describe.each([
 
   it('is reported without it when raised in rendering a screen', async () => {
     const services = createTestServices({crashReporter: installReporter()});
-    await launchApp({services});
-    Object.defineProperty(services, 'appVersion', {
-      get() {
-        throw buildReleaseError(message);
-      },
+    jest.spyOn(nativeComponents, 'Pager').mockImplementation(() => {
+      throw buildReleaseError(message);
     });
+    await launchApp({services, records: {client: [buildClient()]}});
 
-    await pressButton('Settings');
+    await pressButton(/沢田/);
 
     expect(listReports()).toEqual([SANITIZED_REPORT]);
   });
@@ -180,6 +186,17 @@ it("keeps React Native's handler in a debug build", () => {
   new CrashReporter().installHandlers();
 
   expect(globalHandler).toBe(ExceptionsManager.handleException);
+});
+
+it("redacts a fatal error in a build without Firebase's files", () => {
+  getApps.mockReturnValue([]);
+  installReporter();
+
+  runAsReleaseBuild(() => globalHandler(buildReleaseError('沢田'), true));
+
+  expect(NativeExceptionsManager.reportException.mock.calls).toEqual([
+    [SANITIZED_FATAL_EXCEPTION],
+  ]);
 });
 
 it("makes no Crashlytics call without Firebase's files", () => {

@@ -16,15 +16,19 @@ import {sanitizeError, sanitizeExceptionData} from '../utils/error_sanitizer';
 export default class CrashReporter {
   crashlytics = null;
 
-  /** Starts reporting. Does nothing in a debug build, or in one without Firebase's files. */
+  /** Starts reporting. A debug build, or one without Firebase's files, sends no reports. */
   installHandlers() {
-    if (__DEV__ || getApps().length === 0) {
+    if (__DEV__) {
       return;
     }
 
-    // React Native rethrows a fatal error natively, where Crashlytics records it. Rendering
-    // errors take that path without passing through the global handler.
+    // React Native rethrows a fatal error natively, where Crashlytics and the operating system's
+    // own crash reporting record it. Rendering errors take that path without the global handler.
     ExceptionsManager.unstable_setExceptionDecorator(sanitizeExceptionData);
+
+    if (getApps().length === 0) {
+      return;
+    }
 
     // getCrashlytics() installs a global handler that sends messages. Ours replaces it.
     const reactNativeHandler = ErrorUtils.getGlobalHandler();
