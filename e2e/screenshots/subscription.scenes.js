@@ -6,12 +6,19 @@ function scriptBilling(page, script) {
   }, script);
 }
 
-test('locked features and legal pages', async ({app, captureScreen}) => {
+test('locked features', async ({app, captureScreen}) => {
   await app.launch({clientCount: 3});
   await app.openClient('沢田', 'topics');
   await captureScreen('locked_block');
-  await app.selectTab('workspace.tabs.monthly');
-  await captureScreen('locked_tab');
+  for (const tabId of ['monthly', 'marriage', 'compatibility', 'name']) {
+    await app.selectTab(`workspace.tabs.${tabId}`);
+    await captureScreen(`locked_tab_${tabId}`);
+  }
+});
+
+test('paywall and legal pages', async ({app, captureScreen}) => {
+  await app.launch({clientCount: 3});
+  await app.openClient('沢田', 'monthly');
   await app.pressButton('subscription.upgrade');
   await captureScreen('paywall');
   await app.pressButton('subscription.paywall.terms');
