@@ -6,7 +6,8 @@ const PERIOD_MS = 30 * MS_PER_DAY;
 /**
  * A scripted billing service. Each option is also a property that can be changed later.
  *
- * - `result`: 'free', 'pro', 'lapsed', 'error' (every call rejects) or 'timeout' (none settles).
+ * - `result`: 'free', 'pending', 'pro', 'lapsed', 'error' (every call rejects) or 'timeout' (none
+ *   settles).
  * - `expiresAt`: the expiry of 'pro' as ISO 8601 text. By default, 30 days after each check.
  * - `purchaseOutcome`: 'purchased', 'pending', 'cancelled', 'error' or 'timeout'.
  * - `restoreOutcome`: 'completed', 'cancelled', 'error' or 'timeout'.
@@ -31,7 +32,8 @@ export default class FakeBilling {
   async getEntitlement(anonymousId) {
     await simulateFault(this.result);
     if (this.result !== 'pro') {
-      return {isPro: false, expiresAt: null, anonymousId};
+      const isPending = this.result === 'pending';
+      return {isPro: false, expiresAt: null, anonymousId, isPending};
     }
     const expiresAt =
       this.expiresAt ?? new Date(this.clock.now() + PERIOD_MS).toISOString();
@@ -47,6 +49,9 @@ export default class FakeBilling {
     const outcome = this.purchaseOutcome;
     await simulateFault(this.result);
     await simulateFault(outcome);
+    if (outcome === 'pending') {
+      this.result = 'pending';
+    }
     if (outcome !== 'purchased') {
       return {outcome};
     }

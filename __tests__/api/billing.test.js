@@ -84,6 +84,51 @@ describe('getEntitlement', () => {
   });
 });
 
+describe('getEntitlement with a pending purchase', () => {
+  it('reports it', async () => {
+    const billing = createBilling({
+      getSubscription: {state: 'pending', isPending: true},
+    });
+
+    expect(await billing.getEntitlement(ANONYMOUS_ID)).toMatchObject({
+      isPending: true,
+    });
+  });
+});
+
+describe('getEntitlement offline', () => {
+  function createOfflineBilling(getSubscription) {
+    const billing = createBilling({getSubscription});
+    NativeModules.StoreBilling.getProduct.mockRejectedValue(
+      new Error('offline'),
+    );
+    return billing;
+  }
+
+  it.each([
+    {state: 'active', expirationTimeMs: NOW + 1},
+    {state: 'active', isAutoRenewing: true},
+  ])('gives Pro for the cached answer %j', async subscription => {
+    const billing = createOfflineBilling(subscription);
+
+    expect(await billing.getEntitlement(ANONYMOUS_ID)).toMatchObject({
+      isPro: true,
+    });
+  });
+
+  it.each([
+    {state: 'active', expirationTimeMs: NOW},
+    {state: 'active', isAutoRenewing: false},
+    {state: 'inactive'},
+  ])('rejects the cached answer %j', async subscription => {
+    const billing = createOfflineBilling(subscription);
+
+    await expect(billing.getEntitlement(ANONYMOUS_ID)).rejects.toThrow(
+      'offline',
+    );
+  });
+});
+
 describe('purchase', () => {
   it('sends the store only the product ID and the anonymous ID', async () => {
     await createBilling({purchase: ACTIVE_SUBSCRIPTION}).purchase(ANONYMOUS_ID);

@@ -91,6 +91,15 @@ it('continues to the editor when a pending purchase is approved', async () => {
   expect(screen.getByLabelText('Family name')).toBeOnTheScreen();
 });
 
+it('removes the pending notice when the purchase is declined', async () => {
+  const {billing} = await openPaywall({purchaseOutcome: 'pending'});
+  await pressButton('Subscribe');
+
+  await emitBillingResult(billing, 'free');
+
+  expect(screen.queryByText(/waiting for approval/)).toBeNull();
+});
+
 it('returns to the unlocked tab after a purchase', async () => {
   await launchApp({records});
   await openClient('顧客1', 'Monthly');

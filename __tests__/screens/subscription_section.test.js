@@ -39,6 +39,30 @@ it.each([
   },
 );
 
+it('resumes a paused subscription when the launch check succeeds', async () => {
+  await openSettings('pro', {
+    entitlement: [
+      buildProEntitlement({elapsedMs: 4 * MS_PER_DAY, isUnverified: true}),
+    ],
+  });
+
+  expect(screen.getByText('Yohashira Pro')).toBeOnTheScreen();
+});
+
+it('shows a purchase that was pending before the launch', async () => {
+  await openSettings('pending');
+
+  expect(screen.getByText(/waiting for approval/)).toBeOnTheScreen();
+});
+
+it('answers a restore with the pending notice while a purchase is pending', async () => {
+  await openSettings('pending');
+
+  await pressButton('Restore purchases');
+
+  expect(screen.getByText(/waiting for approval/)).toBeOnTheScreen();
+});
+
 it('restores a purchase', async () => {
   const {billing} = await openSettings('free');
   billing.result = 'pro';

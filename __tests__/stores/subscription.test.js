@@ -108,6 +108,17 @@ describe('cache', () => {
     expect(subscription.isPro).toBe(true);
   });
 
+  it('stays locked during the launch check after a failure past its allowance', async () => {
+    const {services} = await launchWithProCache('error', {
+      elapsedMs: 10 * MS_PER_DAY,
+    });
+    services.billing.result = 'timeout';
+
+    const store = await relaunchStore(services);
+
+    expect(store.subscription.status).toBe('unverified');
+  });
+
   it('is not rewritten by an error', async () => {
     const expected = buildProEntitlement();
 

@@ -32,12 +32,27 @@ export default class Billing {
     return {displayPrice, period: parsePeriod(period)};
   }
 
-  /** Resolves to the current entitlement, which echoes `anonymousId`. */
+  /**
+   * Resolves to the current entitlement, which echoes `anonymousId`. Without Pro it also has
+   * `isPending`, which is undefined on iOS: StoreKit does not list pending purchases.
+   */
   async getEntitlement(anonymousId) {
     const subscription = await this.nativeModule.getSubscription(PRODUCT_ID);
-    return subscription.state === 'active'
+    const {
+      state,
+      expirationTimeMs = 0,
+      isAutoRenewing,
+      isPending,
+    } = subscription;
+    // Offline, both stores answer from a local cache that can miss a renewal or an expiry. Such
+    // an answer counts only if the store is reachable; getProduct rejects otherwise.
+    const mayBeStale = expirationTimeMs <= this.clock.now() && !isAutoRenewing;
+    if (mayBeStale) {
+      await this.nativeModule.getProduct(PRODUCT_ID);
+    }
+    return state === 'active'
       ? this.buildProEntitlement(subscription, anonymousId)
-      : {isPro: false, expiresAt: null, anonymousId};
+      : {isPro: false, expiresAt: null, anonymousId, isPending};
   }
 
   /**

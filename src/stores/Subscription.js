@@ -84,16 +84,26 @@ const Subscription = types
       database.autosaveRecord('entitlement', self.entitlement);
     }
 
-    function applyReply({isPro, expiresAt}, sequenceNumber) {
+    function applyReply({isPro, expiresAt, isPending}, sequenceNumber) {
       if (sequenceNumber < appliedSequenceNumber) {
         return;
       }
       const checkedAt = createTimestamp(self);
-      saveEntitlement({...self.entitlement, isPro, expiresAt, checkedAt});
+      const {anonymousId} = self.entitlement;
+      saveEntitlement({isPro, expiresAt, anonymousId, checkedAt});
       appliedSequenceNumber = sequenceNumber;
       self.hasCheckFailed = false;
-      if (isPro) {
-        self.isPurchasePending = false;
+      self.isPurchasePending = !isPro && (isPending ?? self.isPurchasePending);
+    }
+
+    function applyFailure(sequenceNumber) {
+      if (sequenceNumber < appliedSequenceNumber) {
+        return;
+      }
+      self.hasCheckFailed = true;
+      // Persisted, or each relaunch would unlock Pro for the duration of its check.
+      if (self.isCacheExpired) {
+        saveEntitlement({...self.entitlement, isUnverified: true});
       }
     }
 
@@ -129,6 +139,7 @@ const Subscription = types
         if (!self.entitlement) {
           saveEntitlement({isPro: false, anonymousId: createUuid()});
         }
+        self.hasCheckFailed = self.entitlement.isUnverified ?? false;
         crashReporter.setAnonymousId(self.entitlement.anonymousId);
       }),
 
@@ -151,19 +162,30 @@ const Subscription = types
           return;
         }
         const sequenceNumber = takeSequenceNumber();
+        const replyPromise = billing.getEntitlement(
+          self.entitlement.anonymousId,
+        );
         self.runningCheckCount += 1;
         try {
-          const reply = yield withTimeout(
-            () => billing.getEntitlement(self.entitlement.anonymousId),
-            CHECK_TIMEOUT_MS,
-          );
+          const reply = yield withTimeout(() => replyPromise, CHECK_TIMEOUT_MS);
           applyReply(reply, sequenceNumber);
         } catch {
-          if (sequenceNumber > appliedSequenceNumber) {
-            self.hasCheckFailed = true;
-          }
+          applyFailure(sequenceNumber);
+          self.applyLateGrant(replyPromise, sequenceNumber);
         } finally {
           self.runningCheckCount -= 1;
+        }
+      }),
+
+      /** Applies a Pro reply that missed the timeout, so a slow store cannot lock out a subscriber. */
+      applyLateGrant: flow(function* (replyPromise, sequenceNumber) {
+        try {
+          const reply = yield replyPromise;
+          if (reply.isPro) {
+            applyReply(reply, sequenceNumber);
+          }
+        } catch {
+          // refresh has already recorded the failure of this check.
         }
       }),
 
@@ -173,11 +195,14 @@ const Subscription = types
         return outcome === 'purchased' && !self.isPro ? 'failed' : outcome;
       }),
 
-      /** Resolves to 'restored', 'nothingToRestore', 'cancelled', 'failed' or 'busy'. */
+      /** Resolves to 'restored', 'pending', 'nothingToRestore', 'cancelled', 'failed' or 'busy'. */
       restorePurchases: flow(function* () {
         const outcome = yield* runTransaction('restore');
         if (outcome !== 'completed') {
           return outcome;
+        }
+        if (self.isPurchasePending) {
+          return 'pending';
         }
         return self.isPro ? 'restored' : 'nothingToRestore';
       }),

@@ -18,7 +18,7 @@ export default observer(function SubscriptionSection() {
   const navigation = useNavigation();
   const {billing, toast} = useServices();
   const {subscription} = useStore();
-  const {status, activeTransaction, isPurchasePending} = subscription;
+  const {status, activeTransaction} = subscription;
   const [restoreOutcome, setRestoreOutcome] = useState(null);
 
   useEffect(
@@ -42,7 +42,6 @@ export default observer(function SubscriptionSection() {
   return (
     <Section title={t('subscription.settings.title')}>
       <VerificationBanner />
-      {isPurchasePending && <TransactionNotice outcome="pending" />}
       <TransactionNotice outcome={restoreOutcome} />
       <CardList>
         <FeatureRow

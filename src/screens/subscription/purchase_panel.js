@@ -54,9 +54,9 @@ export default observer(function PurchasePanel() {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {subscription} = useStore();
-  const {activeTransaction, isPurchasePending} = subscription;
+  const {activeTransaction} = subscription;
   const {status, product, loadProduct} = useProduct();
-  const [outcome, setOutcome] = useState(isPurchasePending ? 'pending' : null);
+  const [outcome, setOutcome] = useState(null);
   const isPurchasing = activeTransaction === 'purchase';
   const isRestoring = activeTransaction === 'restore';
 

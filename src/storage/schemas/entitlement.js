@@ -6,4 +6,6 @@ export const EntitlementSchema = v.object({
   expiresAt: createOptionalSchema(TimestampSchema),
   anonymousId: UuidSchema,
   checkedAt: createOptionalSchema(TimestampSchema),
+  // Present from a failed check past the offline allowance until the next reply.
+  isUnverified: v.optional(v.boolean()),
 });
