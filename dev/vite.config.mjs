@@ -1,5 +1,6 @@
 import {fileURLToPath} from 'node:url';
 import {defineConfig, transformWithOxc} from 'vite';
+import pdfPrinter from './pdf_printer.mjs';
 
 // `.web.js` selects the browser files that React Native libraries ship.
 const EXTENSIONS = ['.web.js', '.mjs', '.js', '.json'];
@@ -16,7 +17,7 @@ const jsxInJsFiles = {
 
 export default defineConfig(({mode}) => ({
   root: fileURLToPath(new URL('.', import.meta.url)),
-  plugins: [jsxInJsFiles],
+  plugins: [jsxInJsFiles, pdfPrinter],
   define: {__DEV__: mode !== 'production', global: 'globalThis'},
   resolve: {
     alias: {'react-native': 'react-native-web'},

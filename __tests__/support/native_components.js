@@ -69,10 +69,15 @@ function Pager({pageIndex, children}) {
   );
 }
 
+function PdfView(props) {
+  return <View testID="pdf-view" {...props} />;
+}
+
 export const nativeComponents = {
   Blur,
   ContextMenu,
   DateTimePicker,
   OptionPicker,
   Pager,
+  PdfView,
 };

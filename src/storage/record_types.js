@@ -6,6 +6,7 @@ import {HistoryEntrySchema} from './schemas/history_entry';
 import {NameFormSchema, NameOverrideSchema} from './schemas/name';
 import {NoteSchema} from './schemas/note';
 import {PreferencesSchema} from './schemas/preferences';
+import {ReportMessageSchema, TopicEditSchema} from './schemas/report';
 import {SettingsSchema} from './schemas/settings';
 
 /**
@@ -22,6 +23,8 @@ export const RECORD_TYPES = {
   historyEntry: {schema: HistoryEntrySchema, scope: 'client', idField: 'id'},
   nameOverride: {schema: NameOverrideSchema, scope: 'client', idField: 'id'},
   nameForm: {schema: NameFormSchema, scope: 'client'},
+  reportMessage: {schema: ReportMessageSchema, scope: 'client'},
+  topicEdit: {schema: TopicEditSchema, scope: 'client', idField: 'topicId'},
   drillStat: {schema: DrillStatSchema, scope: 'database', idField: 'date'},
   settings: {schema: SettingsSchema, scope: 'database'},
   chartCache: {schema: ChartCacheSchema, scope: 'client', isDerived: true},

@@ -1,11 +1,32 @@
 import {noop} from 'es-toolkit/function/noop';
+import {limitAsync} from 'es-toolkit/promise/limitAsync';
+import {withTimeout} from 'es-toolkit/promise/withTimeout';
 import {flow, getEnv, types} from 'mobx-state-tree';
+
+// Longer than Android's own limit of 30 seconds. iOS has none.
+const PDF_TIMEOUT_MS = 45000;
 
 /** Files on their way out of or into the app. They live in the cache until the next launch. */
 const Files = types.model('Files').actions(self => {
-  const {createUuid, documentPicker, fileSystem, shareSheet} = getEnv(self);
+  const {createUuid, documentPicker, fileSystem, pdfRenderer, shareSheet} = getEnv(self);
   const getTransferDirectory = () => `${fileSystem.cacheDirectory}/transfers`;
   let pendingCleanup = Promise.resolve();
+
+  async function renderPdfToPath(path, html) {
+    const renderedPath = await pdfRenderer.renderPdf({
+      html,
+      fileName: createUuid(),
+    });
+    try {
+      // Also rejects when the renderer resolved without writing a file.
+      if ((await fileSystem.getFileSize(renderedPath)) === 0) {
+        throw new Error('renderPdf wrote a file of 0 bytes');
+      }
+      await fileSystem.moveFile(renderedPath, path);
+    } finally {
+      await fileSystem.removePath(renderedPath).catch(noop);
+    }
+  }
 
   return {
     /** Runs at launch and no sooner: a share target may read its file after the sheet closes. */
@@ -35,6 +56,13 @@ const Files = types.model('Files').actions(self => {
         ? documentPicker.saveFile(file)
         : shareSheet.shareFile(file);
     }),
+
+    /** Prints `html` to a PDF at `path`. Calls run one at a time: overlapping ones can crash iOS. */
+    writePdf: limitAsync(
+      (path, html) =>
+        withTimeout(() => renderPdfToPath(path, html), PDF_TIMEOUT_MS),
+      1,
+    ),
 
     /** Copies `pickedFile`, a result of the document picker, and resolves to the path of the copy. */
     copyPickedFile: flow(function* (pickedFile) {

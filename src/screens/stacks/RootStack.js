@@ -14,7 +14,11 @@ import HistoryEntryEditor from '../journal/HistoryEntryEditor';
 import NoteEditor from '../journal/NoteEditor';
 import Drill from '../learn/Drill';
 import Help from '../learn/Help';
+import MessageEditor from '../report/MessageEditor';
 import ReportBuilder from '../report/ReportBuilder';
+import ReportPreview from '../report/ReportPreview';
+import ReportTopics from '../report/ReportTopics';
+import TopicEditor from '../report/TopicEditor';
 import Branding from '../settings/Branding';
 import CalculationMethod from '../settings/CalculationMethod';
 import Disclaimer from '../settings/Disclaimer';
@@ -90,6 +94,10 @@ export default function RootStack() {
               component={ReportBuilder}
               options={{title: t('reportBuilder.title')}}
             />
+<Stack.Screen name="ReportTopics" component={ReportTopics} options={{title: t('reportBuilder.topics.title')}} />
+<Stack.Screen name="ReportPreview" component={ReportPreview}
+// A full-screen back gesture would take the drags across a zoomed page.
+options={{title: t('reportBuilder.preview.title'), fullScreenGestureEnabled: false}} />
             <Stack.Screen
               name="Branding"
               component={Branding}
@@ -139,6 +147,8 @@ export default function RootStack() {
               component={NoteEditor}
               options={{title: t('notes.editNote')}}
             />
+<Stack.Screen name="MessageEditor" component={MessageEditor} options={{title: t('reportBuilder.message.editorTitle')}} />
+<Stack.Screen name="TopicEditor" component={TopicEditor} options={{title: t('reportBuilder.topicEditor.title')}} />
           </Stack.Group>
           <Stack.Group
             screenLayout={renderScreenFrame}
