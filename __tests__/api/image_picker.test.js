@@ -31,9 +31,13 @@ it('resolves to null on cancel', async () => {
   expect(await pickWithResponse({didCancel: true})).toBeNull();
 });
 
-it.each([{errorCode: 'permission'}, {errorCode: 'others'}, {assets: []}, {assets: [{uri: 'file:///a.png'}]}])(
-  'rejects for the response %j',
-  async response => {
-    await expect(pickWithResponse(response)).rejects.toThrow('returned no image data');
-  },
-);
+it.each([
+  {errorCode: 'permission'},
+  {errorCode: 'others'},
+  {assets: []},
+  {assets: [{uri: 'file:///a.png'}]},
+])('rejects for the response %j', async response => {
+  await expect(pickWithResponse(response)).rejects.toThrow(
+    'returned no image data',
+  );
+});

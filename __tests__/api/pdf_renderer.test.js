@@ -4,7 +4,11 @@ import PdfRenderer from '../../src/api/PdfRenderer';
 import {PAGE_MARGIN_POINTS} from '../../src/documents/report/html';
 
 jest.mock('react-native-html-to-pdf', () => ({
-  generatePDF: jest.fn(async () => ({filePath: '/cache/report4821.pdf', numberOfPages: '2', base64: ''})),
+  generatePDF: jest.fn(async () => ({
+    filePath: '/cache/report4821.pdf',
+    numberOfPages: '2',
+    base64: '',
+  })),
 }));
 
 const REQUEST = {html: '<p>命式</p>', fileName: 'report'};
@@ -26,7 +30,9 @@ it('asks for white A4 pages with margins, in the default directory', async () =>
 });
 
 it('resolves to the path that the library chose', async () => {
-  expect(await new PdfRenderer().renderPdf(REQUEST)).toBe('/cache/report4821.pdf');
+  expect(await new PdfRenderer().renderPdf(REQUEST)).toBe(
+    '/cache/report4821.pdf',
+  );
 });
 
 it.each([

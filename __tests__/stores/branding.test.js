@@ -42,7 +42,9 @@ it('finds the logo after an update moves the document directory', async () => {
   await services.fileSystem.moveFile(logoPath, `/moved/logo/${logoUri}`);
   services.fileSystem.documentDirectory = '/moved';
 
-  expect(await readLogoDataUri(await relaunchStore(services))).toBe(PNG_DATA_URI);
+  expect(await readLogoDataUri(await relaunchStore(services))).toBe(
+    PNG_DATA_URI,
+  );
 });
 
 it('keeps only the new file when the logo is replaced', async () => {
@@ -50,7 +52,9 @@ it('keeps only the new file when the logo is replaced', async () => {
 
   await pickLogo(app, JPEG_BASE64);
 
-  expect(await listLogoFiles(app)).toEqual([expect.stringMatching(/^[\da-f-]{36}\.jpg$/)]);
+  expect(await listLogoFiles(app)).toEqual([
+    expect.stringMatching(/^[\da-f-]{36}\.jpg$/),
+  ]);
 });
 
 it('deletes the file when the logo is removed', async () => {
@@ -66,12 +70,15 @@ it.each([
   {expected: null, base64: null},
   {expected: 'unsupportedFormat', base64: 'R0lGODlhAQABAAAAACw='},
   {expected: 'tooLarge', base64: '/9j/'.padEnd(4000004, 'A')},
-])('keeps the logo when picking resolves to $expected', async ({expected, base64}) => {
-  const app = await launchWithLogo();
+])(
+  'keeps the logo when picking resolves to $expected',
+  async ({expected, base64}) => {
+    const app = await launchWithLogo();
 
-  expect(await pickLogo(app, base64)).toBe(expected);
-  expect(await readLogoDataUri(app.store)).toBe(PNG_DATA_URI);
-});
+    expect(await pickLogo(app, base64)).toBe(expected);
+    expect(await readLogoDataUri(app.store)).toBe(PNG_DATA_URI);
+  },
+);
 
 it('keeps the logo when the picker fails', async () => {
   const {store, services} = await launchWithLogo();
@@ -94,5 +101,7 @@ it('relaunches with the previous logo when the settings were never stored', asyn
   app.services.storage.fault = 'full';
   await pickLogo(app, JPEG_BASE64);
 
-  expect(await readLogoDataUri(await relaunchStore(app.services))).toBe(PNG_DATA_URI);
+  expect(await readLogoDataUri(await relaunchStore(app.services))).toBe(
+    PNG_DATA_URI,
+  );
 });

@@ -5,13 +5,23 @@ import {buildClient, buildId, buildNote} from '../support/builders';
 import {getSharedFile} from '../support/file_services';
 import {readSharedText} from '../support/report_builder';
 import {PNG_BASE64} from '../support/report_services';
-import {createLapsedServices, createProServices, createTestServices} from '../support/services';
+import {
+  createLapsedServices,
+  createProServices,
+  createTestServices,
+} from '../support/services';
 import {advanceTime, launchStore, relaunchStore} from '../support/store';
 
 const t = i18n.getFixedT('ja');
 
-async function openReport({services = createProServices(), client = buildClient()} = {}) {
-  const {store} = await launchStore({records: {client: [client], note: [buildNote()]}, services});
+async function openReport({
+  services = createProServices(),
+  client = buildClient(),
+} = {}) {
+  const {store} = await launchStore({
+    records: {client: [client], note: [buildNote()]},
+    services,
+  });
   const workspace = await store.openWorkspace(buildId(1));
   return {store, services, workspace, report: workspace.report};
 }
@@ -36,20 +46,27 @@ it.each([
 });
 
 it('keeps path characters of a name out of the file name', async () => {
-  const {report, services} = await openReport({client: buildClient({familyName: 'a/../b%'})});
+  const {report, services} = await openReport({
+    client: buildClient({familyName: 'a/../b%'}),
+  });
 
   await shareReport(report);
 
-  expect(getSharedFile(services).fileName).toBe('鑑定書_a_b_恵美_2027-01-08.pdf');
+  expect(getSharedFile(services).fileName).toBe(
+    '鑑定書_a_b_恵美_2027-01-08.pdf',
+  );
 });
 
-it.each(['pdf', 'text'])('leaves notes out of the %s format by default', async format => {
-  const {report, services} = await openReport();
+it.each(['pdf', 'text'])(
+  'leaves notes out of the %s format by default',
+  async format => {
+    const {report, services} = await openReport();
 
-  await shareReport(report, format);
+    await shareReport(report, format);
 
-  expect(readSharedText(services)).not.toContain('働き方を考え直している');
-});
+    expect(readSharedText(services)).not.toContain('働き方を考え直している');
+  },
+);
 
 it('embeds the logo as a data URI', async () => {
   const {store, report, services} = await openReport();
@@ -58,7 +75,9 @@ it('embeds the logo as a data URI', async () => {
 
   await shareReport(report);
 
-  expect(readSharedText(services)).toContain(`data:image/png;base64,${PNG_BASE64}`);
+  expect(readSharedText(services)).toContain(
+    `data:image/png;base64,${PNG_BASE64}`,
+  );
 });
 
 it('finishes an export whose workspace closes meanwhile', async () => {
@@ -115,7 +134,9 @@ it.each([
 
 it('removes the rendered file when it cannot be moved', async () => {
   const {report, services} = await openReport();
-  jest.spyOn(services.fileSystem, 'moveFile').mockRejectedValue(new Error('ENOSPC'));
+  jest
+    .spyOn(services.fileSystem, 'moveFile')
+    .mockRejectedValue(new Error('ENOSPC'));
 
   await expect(shareReport(report)).rejects.toThrow('ENOSPC');
 
@@ -126,7 +147,9 @@ it('refuses to print when the logo file is missing', async () => {
   const {store, report} = await openReport();
   store.settings.update({logoUri: 'missing.png'});
 
-  expect(await shareReport(report).catch(classifyReportError)).toBe('logoUnreadable');
+  expect(await shareReport(report).catch(classifyReportError)).toBe(
+    'logoUnreadable',
+  );
 });
 
 describe.each([
@@ -138,7 +161,14 @@ describe.each([
     ['a text export', report => shareReport(report, 'text')],
     ['a preview', report => report.createPreview(t)],
     ['a message', ({wording}) => wording.saveMessage('Thank you')],
-    ['a rewrite', ({wording}) => wording.rewriteTopic(wording.describeTopics(t)[0], {headline: 'A', body: 'B'})],
+    [
+      'a rewrite',
+      ({wording}) =>
+        wording.rewriteTopic(wording.describeTopics(t)[0], {
+          headline: 'A',
+          body: 'B',
+        }),
+    ],
     ['an omission', async ({wording}) => wording.setTopicOmitted('work', true)],
   ])('refuses %s', async (description, runAction) => {
     const {report} = await openReport({services: createServices()});

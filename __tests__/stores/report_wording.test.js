@@ -1,7 +1,11 @@
 import {DEFAULT_CALCULATION_METHOD} from '../../src/bazi/calculation_method';
 import i18n from '../../src/locales/i18n';
 import {buildClient, buildId, buildPartner} from '../support/builders';
-import {createProServices, listStoredRecords, storeRecords} from '../support/services';
+import {
+  createProServices,
+  listStoredRecords,
+  storeRecords,
+} from '../support/services';
 import {launchStore, relaunchStore} from '../support/store';
 
 const t = i18n.getFixedT('en');
@@ -27,16 +31,23 @@ async function launchWithEdits() {
 }
 
 function changeMethod(store, changes) {
-  return store.settings.update({calculationMethod: {...DEFAULT_CALCULATION_METHOD, ...changes}});
+  return store.settings.update({
+    calculationMethod: {...DEFAULT_CALCULATION_METHOD, ...changes},
+  });
 }
 
 it('keeps the message and a rewrite, unmarked, across an app update', async () => {
   const {services} = await launchWithEdits();
 
-  const wording = await openWording(await relaunchStore({...services, appVersion: '2.0.0'}));
+  const wording = await openWording(
+    await relaunchStore({...services, appVersion: '2.0.0'}),
+  );
 
   expect(wording.message).toBe('Thank you');
-  expect(getWorkTopic(wording)).toMatchObject({...OWN_TEXT, needsReview: false});
+  expect(getWorkTopic(wording)).toMatchObject({
+    ...OWN_TEXT,
+    needsReview: false,
+  });
 });
 
 it('gives another client none of the edits', async () => {
@@ -47,13 +58,16 @@ it('gives another client none of the edits', async () => {
   expect({message, topicEdits}).toEqual({message: null, topicEdits: []});
 });
 
-it.each(['reportMessage', 'topicEdit'])('deletes each %s with its client', async type => {
-  const {store, services} = await launchWithEdits();
+it.each(['reportMessage', 'topicEdit'])(
+  'deletes each %s with its client',
+  async type => {
+    const {store, services} = await launchWithEdits();
 
-  await store.clients.deleteClient(buildId(1));
+    await store.clients.deleteClient(buildId(1));
 
-  expect(listStoredRecords(services.storage, type)).toEqual([]);
-});
+    expect(listStoredRecords(services.storage, type)).toEqual([]);
+  },
+);
 
 it('removes the record of a blank message', async () => {
   const {services, wording} = await launchWithEdits();
@@ -77,7 +91,9 @@ it('stores null for text that equals the original', async () => {
 
   await wording.rewriteTopic(topic, {...topic.original, headline: 'Mine'});
 
-  expect(listStoredRecords(services.storage, 'topicEdit')).toMatchObject([{headline: 'Mine', body: null}]);
+  expect(listStoredRecords(services.storage, 'topicEdit')).toMatchObject([
+    {headline: 'Mine', body: null},
+  ]);
 });
 
 it('keeps a rewrite while its topic is left out', async () => {
@@ -96,36 +112,49 @@ it.each([
   [{sex: 'male'}, true],
   [{birthTime: '14:31'}, false],
   [{familyName: '山田'}, false],
-])('after the client change %j has needsReview %s', async (changes, expected) => {
-  const {services} = await launchWithEdits();
-  await storeRecords(services.storage, {client: [buildClient(changes)]});
+])(
+  'after the client change %j has needsReview %s',
+  async (changes, expected) => {
+    const {services} = await launchWithEdits();
+    await storeRecords(services.storage, {client: [buildClient(changes)]});
 
-  const wording = await openWording(await relaunchStore(services));
+    const wording = await openWording(await relaunchStore(services));
 
-  expect(getWorkTopic(wording).needsReview).toBe(expected);
-});
+    expect(getWorkTopic(wording).needsReview).toBe(expected);
+  },
+);
 
 it.each([
   [{hiddenStemTable: 'mainOnly'}, true],
   [{luckRounding: 'up'}, true],
   [{lateRatHour: 'nextDay'}, false],
-])('after the method change %j has needsReview %s', async (changes, expected) => {
-  const {store, wording} = await launchWithEdits();
+])(
+  'after the method change %j has needsReview %s',
+  async (changes, expected) => {
+    const {store, wording} = await launchWithEdits();
 
-  await changeMethod(store, changes);
+    await changeMethod(store, changes);
 
-  expect(getWorkTopic(wording).needsReview).toBe(expected);
-});
+    expect(getWorkTopic(wording).needsReview).toBe(expected);
+  },
+);
 
 it.each([
   ['marking it reviewed', false, wording => wording.markTopicReviewed('work')],
-  ['saving it again', false, wording => wording.rewriteTopic(getWorkTopic(wording), OWN_TEXT)],
+  [
+    'saving it again',
+    false,
+    wording => wording.rewriteTopic(getWorkTopic(wording), OWN_TEXT),
+  ],
   ['leaving it out', true, wording => wording.setTopicOmitted('work', true)],
-])('after %s, a marked topic has needsReview %s', async (description, expected, runAction) => {
-  const {store, wording} = await launchWithEdits();
-  await changeMethod(store, {hiddenStemTable: 'mainOnly'});
+])(
+  'after %s, a marked topic has needsReview %s',
+  async (description, expected, runAction) => {
+    const {store, wording} = await launchWithEdits();
+    await changeMethod(store, {hiddenStemTable: 'mainOnly'});
 
-  await runAction(wording);
+    await runAction(wording);
 
-  expect(getWorkTopic(wording).needsReview).toBe(expected);
-});
+    expect(getWorkTopic(wording).needsReview).toBe(expected);
+  },
+);

@@ -9,7 +9,10 @@ export async function selectReportBuilder() {
 }
 
 /** Launches the app as a subscriber and opens the report builder of the default client. */
-export async function openReportBuilder({records, services = createProServices()} = {}) {
+export async function openReportBuilder({
+  records,
+  services = createProServices(),
+} = {}) {
   await launchApp({records: {client: [buildClient()], ...records}, services});
   await openClient('沢田');
   await selectReportBuilder();

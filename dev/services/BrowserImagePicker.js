@@ -10,7 +10,10 @@ export default class BrowserImagePicker {
       return null;
     }
     const image = await window.createImageBitmap(file);
-    const scale = Math.min(1, MAX_SIDE_PIXELS / Math.max(image.width, image.height));
+    const scale = Math.min(
+      1,
+      MAX_SIDE_PIXELS / Math.max(image.width, image.height),
+    );
     const canvas = Object.assign(document.createElement('canvas'), {
       width: Math.ceil(image.width * scale),
       height: Math.ceil(image.height * scale),

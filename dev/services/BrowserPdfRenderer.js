@@ -12,7 +12,10 @@ export default class BrowserPdfRenderer {
       throw new Error(`POST /print-pdf returned status ${response.status}`);
     }
     const path = `${this.fileSystem.cacheDirectory}/${fileName}.pdf`;
-    this.fileSystem.writeBytes(path, new Uint8Array(await response.arrayBuffer()));
+    this.fileSystem.writeBytes(
+      path,
+      new Uint8Array(await response.arrayBuffer()),
+    );
     return path;
   }
 }

@@ -29,7 +29,9 @@ export default function PdfView({path, onPageChange, onError, style}) {
   }, [fileSystem, path, onPageChange, onError]);
 
   function handleScroll({nativeEvent: {contentOffset, contentSize}}) {
-    const pageIndex = Math.round((contentOffset.y / contentSize.height) * pageCount);
+    const pageIndex = Math.round(
+      (contentOffset.y / contentSize.height) * pageCount,
+    );
     onPageChange({pageNumber: Math.min(pageIndex + 1, pageCount), pageCount});
   }
 
@@ -40,7 +42,12 @@ export default function PdfView({path, onPageChange, onError, style}) {
       style={style}
       contentContainerStyle={styles.pages}>
       {imageUris.map((uri, index) => (
-        <Image key={index} testID="pdf-page" source={{uri}} style={styles.page} />
+        <Image
+          key={index}
+          testID="pdf-page"
+          source={{uri}}
+          style={styles.page}
+        />
       ))}
     </ScrollView>
   );

@@ -8,7 +8,8 @@ const PDF_TIMEOUT_MS = 45000;
 
 /** Files on their way out of or into the app. They live in the cache until the next launch. */
 const Files = types.model('Files').actions(self => {
-  const {createUuid, documentPicker, fileSystem, pdfRenderer, shareSheet} = getEnv(self);
+  const {createUuid, documentPicker, fileSystem, pdfRenderer, shareSheet} =
+    getEnv(self);
   const getTransferDirectory = () => `${fileSystem.cacheDirectory}/transfers`;
   let pendingCleanup = Promise.resolve();
 

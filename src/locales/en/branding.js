@@ -22,10 +22,14 @@ export default {
     done: 'Logo removed',
   },
   errors: {
-    pickFailed: "Couldn't open that image. Nothing has changed. Try again, or choose another one.",
-    unsupportedFormat: "That kind of image can't be used. Nothing has changed. Choose a PNG or JPEG.",
-    tooLarge: 'That image is too large. Nothing has changed. Choose one under 3 MB.',
-    writeFailed: "Couldn't save the logo. Nothing has changed. Check the free space on this phone and try again.",
+    pickFailed:
+      "Couldn't open that image. Nothing has changed. Try again, or choose another one.",
+    unsupportedFormat:
+      "That kind of image can't be used. Nothing has changed. Choose a PNG or JPEG.",
+    tooLarge:
+      'That image is too large. Nothing has changed. Choose one under 3 MB.',
+    writeFailed:
+      "Couldn't save the logo. Nothing has changed. Check the free space on this phone and try again.",
     unreadable: "Couldn't read the saved logo. Choose it again, or remove it.",
   },
 };

@@ -4,17 +4,28 @@ export default {
   sectionsTitle: 'Sections for {{name}}',
   partner: 'With {{name}}',
   changePartner: 'Change partner',
-  notesArePrivate: 'Your notes are private. They print only when you tick this.',
+  notesArePrivate:
+    'Your notes are private. They print only when you tick this.',
   noSections: 'Tick at least one section.',
   unavailable: {
-    allTopicsOmitted: {message: 'Every topic is left out.', action: 'Choose topics'},
-    noOtherClient: {message: 'This needs a second client.', action: 'Add a partner'},
+    allTopicsOmitted: {
+      message: 'Every topic is left out.',
+      action: 'Choose topics',
+    },
+    noOtherClient: {
+      message: 'This needs a second client.',
+      action: 'Add a partner',
+    },
     noPartner: {message: 'No partner is chosen yet.', action: 'Choose partner'},
-    missingStrokes: {message: 'A character of the name has no stroke count.', action: 'Enter strokes'},
+    missingStrokes: {
+      message: 'A character of the name has no stroke count.',
+      action: 'Enter strokes',
+    },
     noNotes: {message: 'There are no notes yet.', action: 'Write a note'},
   },
   wordingTitle: 'Make it your own',
-  wordingFooter: 'The message and topic edits are saved with this client, and are in your backups.',
+  wordingFooter:
+    'The message and topic edits are saved with this client, and are in your backups.',
   message: {
     title: 'Personal message',
     editorTitle: 'Message',
@@ -27,7 +38,8 @@ export default {
     title: 'Edit topics',
     unedited: 'Rewrite or leave out any topic',
     summary: '{{rewrittenCount}} rewritten, {{omittedCount}} left out',
-    instructions: 'Tap a topic to rewrite it, or untick it to leave it out. Only this client’s report changes.',
+    instructions:
+      'Tap a topic to rewrite it, or untick it to leave it out. Only this client’s report changes.',
     include: 'Include {{title}}',
     rewritten: 'Rewritten',
     omitted: 'Left out',
@@ -41,16 +53,19 @@ export default {
     reset: {
       action: 'Reset to the original',
       title: 'Delete your wording?',
-      message: 'The topic goes back to the original text. This cannot be undone.',
+      message:
+        'The topic goes back to the original text. This cannot be undone.',
       done: 'Original restored',
     },
   },
   review: {
-    message: 'The chart has changed since you edited {{topicCount}} of the topics. Check that your edits still fit.',
+    message:
+      'The chart has changed since you edited {{topicCount}} of the topics. Check that your edits still fit.',
     action: 'Review',
     topic: 'Needs another look',
     keep: 'Keep as is',
-    editor: 'The chart has changed since you wrote this. Compare it with the original below, then save.',
+    editor:
+      'The chart has changed since you wrote this. Compare it with the original below, then save.',
   },
   preview: {
     title: 'Preview',
@@ -62,9 +77,13 @@ export default {
   saved: 'Report saved',
   openBranding: 'Logo settings',
   errors: {
-    failed: "Couldn't export the report. Nothing is lost. Check the free space on this phone and try again.",
-    timedOut: 'Making the PDF took too long. Nothing is lost. Try again, or tick fewer sections.',
-    logoUnreadable: "Couldn't read your logo. Choose it again or remove it, then try again.",
-    viewFailed: "The pages couldn't be drawn here. You can still export the report.",
+    failed:
+      "Couldn't export the report. Nothing is lost. Check the free space on this phone and try again.",
+    timedOut:
+      'Making the PDF took too long. Nothing is lost. Try again, or tick fewer sections.',
+    logoUnreadable:
+      "Couldn't read your logo. Choose it again or remove it, then try again.",
+    viewFailed:
+      "The pages couldn't be drawn here. You can still export the report.",
   },
 };

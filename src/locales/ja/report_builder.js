@@ -7,14 +7,27 @@ export default {
   notesArePrivate: 'メモは非公開です。選んだときだけ載ります。',
   noSections: '項目を1つ以上選んでください。',
   unavailable: {
-    allTopicsOmitted: {message: 'すべてのテーマを外しています。', action: 'テーマを選ぶ'},
-    noOtherClient: {message: 'もう一人の登録が必要です。', action: 'お相手を登録'},
-    noPartner: {message: 'お相手がまだ選ばれていません。', action: 'お相手を選ぶ'},
-    missingStrokes: {message: '画数の分からない文字があります。', action: '画数を入力'},
+    allTopicsOmitted: {
+      message: 'すべてのテーマを外しています。',
+      action: 'テーマを選ぶ',
+    },
+    noOtherClient: {
+      message: 'もう一人の登録が必要です。',
+      action: 'お相手を登録',
+    },
+    noPartner: {
+      message: 'お相手がまだ選ばれていません。',
+      action: 'お相手を選ぶ',
+    },
+    missingStrokes: {
+      message: '画数の分からない文字があります。',
+      action: '画数を入力',
+    },
     noNotes: {message: 'メモはまだありません。', action: 'メモを書く'},
   },
   wordingTitle: 'ご自身の言葉で仕上げる',
-  wordingFooter: 'メッセージとテーマの編集はこの方の記録に保存され、バックアップにも含まれます。',
+  wordingFooter:
+    'メッセージとテーマの編集はこの方の記録に保存され、バックアップにも含まれます。',
   message: {
     title: 'お客様へのメッセージ',
     editorTitle: 'メッセージ',
@@ -27,7 +40,8 @@ export default {
     title: 'テーマの編集',
     unedited: '書き換えたり、外したりできます',
     summary: '書き換え {{rewrittenCount}}件・載せない {{omittedCount}}件',
-    instructions: 'テーマをタップすると書き換えられ、チェックを外すと載りません。変わるのはこの方の鑑定書だけです。',
+    instructions:
+      'テーマをタップすると書き換えられ、チェックを外すと載りません。変わるのはこの方の鑑定書だけです。',
     include: '{{title}}を載せる',
     rewritten: '書き換え済み',
     omitted: '載せない',
@@ -46,11 +60,13 @@ export default {
     },
   },
   review: {
-    message: '{{topicCount}}件のテーマを編集したあとで、命式が変わりました。内容が合っているかお確かめください。',
+    message:
+      '{{topicCount}}件のテーマを編集したあとで、命式が変わりました。内容が合っているかお確かめください。',
     action: '見直す',
     topic: '見直しが必要です',
     keep: 'このままにする',
-    editor: '書き換えたあとで命式が変わりました。下の元の文章と見比べてから、保存してください。',
+    editor:
+      '書き換えたあとで命式が変わりました。下の元の文章と見比べてから、保存してください。',
   },
   preview: {
     title: 'プレビュー',
@@ -62,9 +78,13 @@ export default {
   saved: '鑑定書を保存しました',
   openBranding: 'ロゴの設定',
   errors: {
-    failed: '鑑定書を出力できませんでした。内容は残っています。端末の空き容量を確かめて、もう一度お試しください。',
-    timedOut: 'PDFの作成が時間内に終わりませんでした。内容は残っています。もう一度試すか、項目を減らしてください。',
-    logoUnreadable: 'ロゴを読み込めませんでした。選び直すか削除してから、もう一度お試しください。',
-    viewFailed: 'この画面にページを表示できませんでした。鑑定書の出力はそのまま行えます。',
+    failed:
+      '鑑定書を出力できませんでした。内容は残っています。端末の空き容量を確かめて、もう一度お試しください。',
+    timedOut:
+      'PDFの作成が時間内に終わりませんでした。内容は残っています。もう一度試すか、項目を減らしてください。',
+    logoUnreadable:
+      'ロゴを読み込めませんでした。選び直すか削除してから、もう一度お試しください。',
+    viewFailed:
+      'この画面にページを表示できませんでした。鑑定書の出力はそのまま行えます。',
   },
 };

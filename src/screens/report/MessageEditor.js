@@ -4,7 +4,10 @@ import {useTranslation} from 'react-i18next';
 import EditorForm from '../../components/forms/editor_form';
 import TextAreaField from '../../components/forms/text_area_field';
 import AppText from '../../components/text/app_text';
-import {MAX_MESSAGE_LENGTH, MessageFieldsSchema} from '../../storage/schemas/report';
+import {
+  MAX_MESSAGE_LENGTH,
+  MessageFieldsSchema,
+} from '../../storage/schemas/report';
 import withWorkspace from './with_workspace';
 
 /** Edits the personal message of a client's report. */

@@ -18,7 +18,8 @@ const ReportBuilder = observer(function ReportBuilder({navigation, workspace}) {
   const {t} = useTranslation();
   const {subscription} = useStore();
   const {clientId, report} = workspace;
-  const canPreview = subscription.canUse('report') && report.sections.length > 0;
+  const canPreview =
+    subscription.canUse('report') && report.sections.length > 0;
 
   // Notes are private, so each visit must choose them anew.
   useEffect(() => () => report.excludeNotes(), [report]);

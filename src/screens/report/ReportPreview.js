@@ -22,10 +22,15 @@ function PreviewPages({report, onFailure}) {
   const styles = useStyles();
   const [path, setPath] = useState(null);
   const [page, setPage] = useState(null);
-  const handleViewError = useCallback(() => onFailure('viewFailed'), [onFailure]);
+  const handleViewError = useCallback(
+    () => onFailure('viewFailed'),
+    [onFailure],
+  );
 
   useEffect(() => {
-    report.createPreview(t).then(setPath, error => onFailure(classifyReportError(error)));
+    report
+      .createPreview(t)
+      .then(setPath, error => onFailure(classifyReportError(error)));
   }, [t, report, onFailure]);
 
   if (!path) {
@@ -39,8 +44,16 @@ function PreviewPages({report, onFailure}) {
     );
   }
   return (
-    <View role="document" aria-label={t('reportBuilder.preview.title')} style={styles.pages}>
-      <PdfView path={path} onPageChange={setPage} onError={handleViewError} style={styles.pages} />
+    <View
+      role="document"
+      aria-label={t('reportBuilder.preview.title')}
+      style={styles.pages}>
+      <PdfView
+        path={path}
+        onPageChange={setPage}
+        onError={handleViewError}
+        style={styles.pages}
+      />
       {page && (
         <View style={styles.pageIndicator}>
           <Badge tone="accent" label={t('reportBuilder.preview.page', page)} />
@@ -69,7 +82,11 @@ function ReportPreview({navigation, workspace: {report}}) {
                 onPress={() => navigation.navigate('Branding')}
               />
             )}
-            <Button variant="secondary" label={t('common.retry')} onPress={() => setFailure(null)} />
+            <Button
+              variant="secondary"
+              label={t('common.retry')}
+              onPress={() => setFailure(null)}
+            />
           </EmptyState>
         </ScrollPage>
       ) : (
@@ -83,7 +100,12 @@ function ReportPreview({navigation, workspace: {report}}) {
 export default withWorkspace(ReportPreview);
 
 const useStyles = createThemedStyles(colors => ({
-  progress: {flex: 1, justifyContent: 'center', gap: SPACING.md, padding: SPACING.lg},
+  progress: {
+    flex: 1,
+    justifyContent: 'center',
+    gap: SPACING.md,
+    padding: SPACING.lg,
+  },
   pages: {flex: 1, backgroundColor: colors.surfaceMuted},
   pageIndicator: {
     position: 'absolute',

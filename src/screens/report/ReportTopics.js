@@ -25,8 +25,15 @@ const ReportTopics = observer(function ReportTopics({navigation, workspace}) {
             <TopicRow
               key={topic.id}
               topic={topic}
-              onToggle={() => wording.setTopicOmitted(topic.id, !topic.isOmitted)}
-              onEdit={() => navigation.navigate('TopicEditor', {clientId, topicId: topic.id})}
+              onToggle={() =>
+                wording.setTopicOmitted(topic.id, !topic.isOmitted)
+              }
+              onEdit={() =>
+                navigation.navigate('TopicEditor', {
+                  clientId,
+                  topicId: topic.id,
+                })
+              }
               onMarkReviewed={() => wording.markTopicReviewed(topic.id)}
             />
           ))}

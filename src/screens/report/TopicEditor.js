@@ -11,7 +11,11 @@ import Section from '../../components/layout/section';
 import SectionHeading from '../../components/layout/section_heading';
 import Banner from '../../components/status/banner';
 import AppText from '../../components/text/app_text';
-import {MAX_TOPIC_BODY_LENGTH, MAX_TOPIC_HEADLINE_LENGTH, TopicFieldsSchema} from '../../storage/schemas/report';
+import {
+  MAX_TOPIC_BODY_LENGTH,
+  MAX_TOPIC_HEADLINE_LENGTH,
+  TopicFieldsSchema,
+} from '../../storage/schemas/report';
 import {MIN_TARGET_SIZE, SPACING} from '../../theme/metrics';
 import withWorkspace from './with_workspace';
 
@@ -46,7 +50,9 @@ function TopicEditor({route, workspace}) {
       {topic.needsReview && topic.isRewritten && (
         <Banner message={t('reportBuilder.review.editor')} />
       )}
-      {topic.isOmitted && <Banner tone="info" message={t('reportBuilder.topicEditor.omitted')} />}
+      {topic.isOmitted && (
+        <Banner tone="info" message={t('reportBuilder.topicEditor.omitted')} />
+      )}
       <TextAreaField
         name="headline"
         label={t('reportBuilder.topicEditor.headline')}
@@ -55,12 +61,20 @@ function TopicEditor({route, workspace}) {
         submitBehavior="blurAndSubmit"
         style={styles.headline}
       />
-      <TextAreaField name="body" label={t('reportBuilder.topicEditor.body')} maxLength={MAX_TOPIC_BODY_LENGTH} />
+      <TextAreaField
+        name="body"
+        label={t('reportBuilder.topicEditor.body')}
+        maxLength={MAX_TOPIC_BODY_LENGTH}
+      />
       {topic.isRewritten && (
         <Section title={t('reportBuilder.topicEditor.original')}>
           <Card>
-            <AppText variant="heading" selectable>{topic.original.headline}</AppText>
-            <AppText variant="reading" color="textSecondary" selectable>{topic.original.body}</AppText>
+            <AppText variant="heading" selectable>
+              {topic.original.headline}
+            </AppText>
+            <AppText variant="reading" color="textSecondary" selectable>
+              {topic.original.body}
+            </AppText>
           </Card>
         </Section>
       )}
@@ -71,5 +85,9 @@ function TopicEditor({route, workspace}) {
 export default withWorkspace(TopicEditor);
 
 const styles = StyleSheet.create({
-  headline: {minHeight: MIN_TARGET_SIZE, marginHorizontal: SPACING.lg, paddingVertical: SPACING.md},
+  headline: {
+    minHeight: MIN_TARGET_SIZE,
+    marginHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
 });

@@ -10,9 +10,9 @@ import useExportDestination from '../../components/hooks/use_export_destination'
 import Row from '../../components/layout/row';
 import usePagePadding from '../../components/layout/use_page_padding';
 import Banner from '../../components/status/banner';
+import {createThemedStyles} from '../../components/themed_styles';
 import {classifyReportError} from '../../stores/models/Report';
 import {SPACING} from '../../theme/metrics';
-import {createThemedStyles} from '../../components/themed_styles';
 
 function useReportExport(report) {
   const {t} = useTranslation();
@@ -24,7 +24,19 @@ function useReportExport(report) {
   // A second tap can arrive before the buttons render as disabled.
   const isExportingRef = useRef(false);
 
-  useEffect(() => navigation.addListener('blur', () => setFailure(null)), [navigation]);
+  useEffect(
+    () => navigation.addListener('blur', () => setFailure(null)),
+    [navigation],
+  );
+
+  function showFailure(reason) {
+    // The user may have left while the file was being written.
+    if (navigation.isFocused()) {
+      setFailure(reason);
+    } else {
+      toast.showMessage(t(`reportBuilder.errors.${reason}`));
+    }
+  }
 
   async function exportReport(format) {
     const destination = await chooseDestination();
@@ -40,7 +52,7 @@ function useReportExport(report) {
         toast.showMessage(t('reportBuilder.saved'));
       }
     } catch (error) {
-      setFailure(classifyReportError(error));
+      showFailure(classifyReportError(error));
     }
     isExportingRef.current = false;
     setActiveFormat(null);
@@ -73,13 +85,19 @@ export default observer(function ExportBar({report}) {
 
   return (
     <View style={[styles.bar, pagePadding]}>
-      {!hasSections && <Banner tone="info" message={t('reportBuilder.noSections')} />}
+      {!hasSections && (
+        <Banner tone="info" message={t('reportBuilder.noSections')} />
+      )}
       {failure && (
         <Banner
           tone="error"
           message={failureMessage}
           actionLabel={t('reportBuilder.openBranding')}
-          onAction={failure === 'logoUnreadable' ? () => navigation.navigate('Branding') : null}
+          onAction={
+            failure === 'logoUnreadable'
+              ? () => navigation.navigate('Branding')
+              : null
+          }
         />
       )}
       <Row canWrap>

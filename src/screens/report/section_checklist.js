@@ -46,22 +46,29 @@ export default observer(function SectionChecklist({workspace}) {
     }
     if (section === 'compatibility') {
       return {
-        description: t('reportBuilder.partner', {name: formatFullName(partner)}),
+        description: t('reportBuilder.partner', {
+          name: formatFullName(partner),
+        }),
         actionLabel: t('reportBuilder.changePartner'),
         onAction: openPartnerPicker,
       };
     }
-    return section === 'notes' ? {description: t('reportBuilder.notesArePrivate')} : {};
+    return section === 'notes'
+      ? {description: t('reportBuilder.notesArePrivate')}
+      : {};
   }
 
   return (
     <>
-      <Section title={t('reportBuilder.sectionsTitle', {name: formatFullName(client)})}>
+      <Section
+        title={t('reportBuilder.sectionsTitle', {
+          name: formatFullName(client),
+        })}>
         <CardList>
           {REPORT_SECTIONS.map(section => (
             <SectionRow
               key={section}
-              label={t(`reportBuilder.sections.${section}`)}
+              label={t(`report.sections.${section}`)}
               isChecked={report.sections.includes(section)}
               onToggle={() => report.toggleSection(section)}
               {...describeSection(section)}

@@ -27,11 +27,19 @@ export default function SectionRow({
           <AppText style={rowStyles.fill}>{label}</AppText>
         </Checkbox>
         {onAction && (
-          <TextButton label={actionLabel} isBold onPress={onAction} style={styles.action} />
+          <TextButton
+            label={actionLabel}
+            isBold
+            onPress={onAction}
+            style={styles.action}
+          />
         )}
       </Row>
       {description && (
-        <AppText variant="footnote" color="textSecondary" style={styles.description}>
+        <AppText
+          variant="footnote"
+          color="textSecondary"
+          style={styles.description}>
           {description}
         </AppText>
       )}

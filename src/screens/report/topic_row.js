@@ -27,7 +27,12 @@ export default function TopicRow({topic, onToggle, onEdit, onMarkReviewed}) {
           <View style={rowStyles.fill}>
             <Row canWrap>
               <AppText isBold>{title}</AppText>
-              {isRewritten && <Badge tone="accent" label={t('reportBuilder.topics.rewritten')} />}
+              {isRewritten && (
+                <Badge
+                  tone="accent"
+                  label={t('reportBuilder.topics.rewritten')}
+                />
+              )}
               {isOmitted && <Badge label={t('reportBuilder.topics.omitted')} />}
             </Row>
             <AppText variant="footnote" color="textSecondary" numberOfLines={2}>

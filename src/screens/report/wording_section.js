@@ -12,12 +12,18 @@ export default observer(function WordingSection({workspace}) {
   const {clientId, report} = workspace;
   const {message, topicEdits, rewrittenCount, omittedCount} = report.wording;
   return (
-    <Section title={t('reportBuilder.wordingTitle')} footer={t('reportBuilder.wordingFooter')}>
+    <Section
+      title={t('reportBuilder.wordingTitle')}
+      footer={t('reportBuilder.wordingFooter')}>
       <CardList>
         <LinkRow
           icon="message"
           label={t('reportBuilder.message.title')}
-          description={message ? t('reportBuilder.message.included') : t('reportBuilder.message.empty')}
+          description={
+            message
+              ? t('reportBuilder.message.included')
+              : t('reportBuilder.message.empty')
+          }
           onPress={() => navigation.navigate('MessageEditor', {clientId})}
         />
         <LinkRow
@@ -25,7 +31,10 @@ export default observer(function WordingSection({workspace}) {
           label={t('reportBuilder.topics.title')}
           description={
             topicEdits.length > 0
-              ? t('reportBuilder.topics.summary', {rewrittenCount, omittedCount})
+              ? t('reportBuilder.topics.summary', {
+                  rewrittenCount,
+                  omittedCount,
+                })
               : t('reportBuilder.topics.unedited')
           }
           onPress={() => navigation.navigate('ReportTopics', {clientId})}

@@ -68,7 +68,9 @@ function LogoSection({hasLogo, isUnreadable}) {
   return (
     <Section title={t('branding.logo.title')} footer={t('branding.logo.hint')}>
       {isUnreadable && <Banner message={t('branding.errors.unreadable')} />}
-      {failure && <Banner tone="error" message={t(`branding.errors.${failure}`)} />}
+      {failure && (
+        <Banner tone="error" message={t(`branding.errors.${failure}`)} />
+      )}
       <CardList>
         <LinkRow
           icon="image"
@@ -107,11 +109,20 @@ export default observer(function Branding() {
 
   return (
     <ScrollPage contentStyle={styles.content}>
-      <Section title={t('branding.preview.title')} footer={t('branding.preview.hint')}>
-        <HeaderPreview businessName={businessName} logoDataUri={logo.dataUri} today={calendar.today} />
+      <Section
+        title={t('branding.preview.title')}
+        footer={t('branding.preview.hint')}>
+        <HeaderPreview
+          businessName={businessName}
+          logoDataUri={logo.dataUri}
+          today={calendar.today}
+        />
       </Section>
       <BusinessNameField />
-      <LogoSection hasLogo={logoUri !== null} isUnreadable={logo.isUnreadable} />
+      <LogoSection
+        hasLogo={logoUri !== null}
+        isUnreadable={logo.isUnreadable}
+      />
     </ScrollPage>
   );
 });

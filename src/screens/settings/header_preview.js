@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
-import {useEffect, useState} from 'react';
 import {noop} from 'es-toolkit/function/noop';
+import {useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
 import {Image, StyleSheet, View} from 'react-native';
 import Card from '../../components/layout/card';
 import Row from '../../components/layout/row';
@@ -18,7 +18,11 @@ function Logo({dataUri}) {
   const [aspectRatio, setAspectRatio] = useState(1);
 
   useEffect(() => {
-    Image.getSize(dataUri, (width, height) => setAspectRatio(width / height), noop);
+    Image.getSize(
+      dataUri,
+      (width, height) => setAspectRatio(width / height),
+      noop,
+    );
   }, [dataUri]);
 
   return (
@@ -28,7 +32,10 @@ function Logo({dataUri}) {
       aria-label={t('branding.logo.title')}
       source={{uri: dataUri}}
       resizeMode="contain"
-      style={{height: LOGO_HEIGHT, width: Math.min(LOGO_HEIGHT * aspectRatio, MAX_LOGO_WIDTH)}}
+      style={{
+        height: LOGO_HEIGHT,
+        width: Math.min(LOGO_HEIGHT * aspectRatio, MAX_LOGO_WIDTH),
+      }}
     />
   );
 }
@@ -40,7 +47,11 @@ export default function HeaderPreview({businessName, logoDataUri, today}) {
     <Card testID="header-preview" style={styles.paper}>
       <Row>
         {logoDataUri && <Logo dataUri={logoDataUri} />}
-        <AppText variant="footnote" isSerif isCompact style={styles.businessName}>
+        <AppText
+          variant="footnote"
+          isSerif
+          isCompact
+          style={styles.businessName}>
           {businessName}
         </AppText>
         <AppText variant="caption" isCompact style={styles.date}>
@@ -48,10 +59,19 @@ export default function HeaderPreview({businessName, logoDataUri, today}) {
         </AppText>
       </Row>
       <View style={styles.titles}>
-        <AppText variant="caption" align="center" isSerif isCompact style={styles.title}>
+        <AppText
+          variant="caption"
+          align="center"
+          isSerif
+          isCompact
+          style={styles.title}>
           {t('report.title')}
         </AppText>
-        <AppText variant="title" align="center" isCompact style={styles.clientName}>
+        <AppText
+          variant="title"
+          align="center"
+          isCompact
+          style={styles.clientName}>
           {t('branding.preview.clientName')}
         </AppText>
       </View>

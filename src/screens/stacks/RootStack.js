@@ -94,10 +94,20 @@ export default function RootStack() {
               component={ReportBuilder}
               options={{title: t('reportBuilder.title')}}
             />
-<Stack.Screen name="ReportTopics" component={ReportTopics} options={{title: t('reportBuilder.topics.title')}} />
-<Stack.Screen name="ReportPreview" component={ReportPreview}
-// A full-screen back gesture would take the drags across a zoomed page.
-options={{title: t('reportBuilder.preview.title'), fullScreenGestureEnabled: false}} />
+            <Stack.Screen
+              name="ReportTopics"
+              component={ReportTopics}
+              options={{title: t('reportBuilder.topics.title')}}
+            />
+            <Stack.Screen
+              name="ReportPreview"
+              component={ReportPreview}
+              // A full-screen back gesture would take the drags across a zoomed page.
+              options={{
+                title: t('reportBuilder.preview.title'),
+                fullScreenGestureEnabled: false,
+              }}
+            />
             <Stack.Screen
               name="Branding"
               component={Branding}
@@ -147,8 +157,16 @@ options={{title: t('reportBuilder.preview.title'), fullScreenGestureEnabled: fal
               component={NoteEditor}
               options={{title: t('notes.editNote')}}
             />
-<Stack.Screen name="MessageEditor" component={MessageEditor} options={{title: t('reportBuilder.message.editorTitle')}} />
-<Stack.Screen name="TopicEditor" component={TopicEditor} options={{title: t('reportBuilder.topicEditor.title')}} />
+            <Stack.Screen
+              name="MessageEditor"
+              component={MessageEditor}
+              options={{title: t('reportBuilder.message.editorTitle')}}
+            />
+            <Stack.Screen
+              name="TopicEditor"
+              component={TopicEditor}
+              options={{title: t('reportBuilder.topicEditor.title')}}
+            />
           </Stack.Group>
           <Stack.Group
             screenLayout={renderScreenFrame}

@@ -37,7 +37,12 @@ const Report = types
   .views(self => ({
     get nameAnalysis() {
       const {client, chart, nameAnalysis} = getParent(self);
-      return analyzeName(client, chart, nameAnalysis.overrides, nameAnalysis.chosenForm);
+      return analyzeName(
+        client,
+        chart,
+        nameAnalysis.overrides,
+        nameAnalysis.chosenForm,
+      );
     },
 
     /** Returns why `section` cannot be made, or null when it can. */
@@ -45,7 +50,9 @@ const Report = types
       const {journal, partner} = getParent(self);
       switch (section) {
         case 'topics':
-          return self.wording.omittedCount === TOPIC_IDS.length ? 'allTopicsOmitted' : null;
+          return self.wording.omittedCount === TOPIC_IDS.length
+            ? 'allTopicsOmitted'
+            : null;
         case 'compatibility':
           if (getRoot(self).clients.count < 2) {
             return 'noOtherClient';
@@ -74,7 +81,8 @@ const Report = types
 
     /** Reads the workspace before any waiting, because the user may close it meanwhile. */
     function collectReportInput(t) {
-      const {calendar, calculateClientChart, settings, subscription} = getRoot(self);
+      const {calendar, calculateClientChart, settings, subscription} =
+        getRoot(self);
       subscription.assertCanUse('report');
       const {client, chart, partner, journal} = getParent(self);
       return {
@@ -84,13 +92,17 @@ const Report = types
         sections: self.sections,
         client,
         chart,
-        partner: partner ? {client: partner, chart: calculateClientChart(partner)} : null,
+        partner: partner
+          ? {client: partner, chart: calculateClientChart(partner)}
+          : null,
         nameAnalysis: self.nameAnalysis,
         notes: journal.notes,
         businessName: settings.businessName,
         logoDataUri: null,
         message: self.wording.message,
-        topicEdits: Object.fromEntries(self.wording.topicEdits.map(edit => [edit.topicId, edit])),
+        topicEdits: Object.fromEntries(
+          self.wording.topicEdits.map(edit => [edit.topicId, edit]),
+        ),
       };
     }
 
@@ -146,7 +158,11 @@ const Report = types
         const writeReport = format === 'pdf' ? writePdf : writeText;
         return yield getRoot(self).files.exportFile({
           fileName: buildFileName(
-            [t('reportBuilder.fileName'), formatFullName(input.client), input.today],
+            [
+              t('reportBuilder.fileName'),
+              formatFullName(input.client),
+              input.today,
+            ],
             extension,
           ),
           mimeType,

@@ -139,12 +139,15 @@ const ReportWording = types
       }),
 
       /** `topic` is an item of describeTopics. */
-      rewriteTopic: createExclusiveFlow(self, function* (topic, {headline, body}) {
-        yield* writeTopicEdit(topic.id, {
-          headline: toOwnText(headline, topic.original.headline),
-          body: toOwnText(body, topic.original.body),
-        });
-      }),
+      rewriteTopic: createExclusiveFlow(
+        self,
+        function* (topic, {headline, body}) {
+          yield* writeTopicEdit(topic.id, {
+            headline: toOwnText(headline, topic.original.headline),
+            body: toOwnText(body, topic.original.body),
+          });
+        },
+      ),
 
       resetTopic: createExclusiveFlow(self, function* (topicId) {
         yield* writeTopicEdit(topicId, {headline: null, body: null});
@@ -152,7 +155,10 @@ const ReportWording = types
 
       setTopicOmitted(topicId, isOmitted) {
         // Ticking a box is no review of the text, so an existing edit keeps its hash.
-        return autosaveTopicEdit(topicId, {...self.getTopicEdit(topicId), isOmitted});
+        return autosaveTopicEdit(topicId, {
+          ...self.getTopicEdit(topicId),
+          isOmitted,
+        });
       },
 
       markTopicReviewed(topicId) {

@@ -1,0 +1,75 @@
+import {readFile} from 'node:fs/promises';
+import {CLIENT} from './support/clients';
+import {expect, test} from './support/fixtures';
+import {
+  fillBranding,
+  openReportBuilder,
+  pressRow,
+  toggleSections,
+} from './support/report_builder';
+
+const UNTICKED_SECTIONS = [
+  'balance',
+  'topics',
+  'luck',
+  'monthly',
+  'marriage',
+  'name',
+];
+const MILLIMETRES_PER_POINT = 25.4 / 72;
+
+async function readPdf(download) {
+  const {extractText, getDocumentProxy, inspectPages} = await import('unpdf');
+  const pdf = await getDocumentProxy(
+    new Uint8Array(await readFile(await download.path())),
+  );
+  const [, , width, height] = (await pdf.getPage(1)).view;
+  return {
+    sizeMillimetres: [width, height].map(points =>
+      Math.round(points * MILLIMETRES_PER_POINT),
+    ),
+    text: (await extractText(pdf, {mergePages: true})).text,
+    imageCount: (await inspectPages(pdf)).pages[0].imageCount,
+  };
+}
+
+test('exports an A4 PDF with the header and only the chosen sections', async ({
+  app,
+  page,
+}) => {
+  await app.launch({billing: 'pro'});
+  await app.pressButton('clients.add');
+  await app.fillClientEditor(CLIENT);
+  await app.pressButton('common.save');
+  await app.selectTab('workspace.tabs.notes');
+  await page.locator('textarea').fill('Thinking of <b>moving</b> house.');
+  await app.selectMenuItem('reportBuilder.title');
+  await pressRow(app, 'branding.title');
+  await fillBranding(app, 'Moon & Pine');
+  await app.pressButton('common.back');
+  await toggleSections(app, [...UNTICKED_SECTIONS, 'notes']);
+
+  const download = page.waitForEvent('download');
+  await app.pressButton('reportBuilder.export.pdf');
+  const {sizeMillimetres, text, imageCount} = await readPdf(await download);
+
+  expect(sizeMillimetres).toEqual([210, 297]);
+  expect(imageCount).toBe(1);
+  expect(text).toContain('Moon & Pine');
+  expect(text).toContain('Chart');
+  expect(text).toContain('Thinking of <b>moving</b> house.');
+  for (const section of [...UNTICKED_SECTIONS, 'compatibility']) {
+    expect(text).not.toContain(app.t(`report.sections.${section}`));
+  }
+});
+
+test('previews the pages of the report', async ({app, page}) => {
+  await app.launch({billing: 'pro', clientCount: 2});
+  await openReportBuilder(app);
+  await toggleSections(app, UNTICKED_SECTIONS);
+
+  await app.pressButton('reportBuilder.preview.title');
+
+  await page.getByTestId('pdf-page').first().waitFor();
+  await expect(page.getByText(/^Page 1 of \d$/)).toBeVisible();
+});

@@ -1,0 +1,28 @@
+const LOGO_PATH = 'android/app/src/main/res/mipmap-xxxhdpi/ic_launcher.png';
+
+/** Presses the row whose text starts with that of `key`. */
+export function pressRow(app, key) {
+  return app.page
+    .getByRole('button', {name: new RegExp(`^${app.t(key)}`)})
+    .click();
+}
+
+export async function openReportBuilder(app, clientName = '沢田') {
+  await app.openClient(clientName);
+  await app.selectMenuItem('reportBuilder.title');
+}
+
+/** Sets `businessName` and a logo on the open Branding screen. */
+export async function fillBranding(app, businessName) {
+  await app.getControl('textbox', 'branding.businessName').fill(businessName);
+  const fileChooser = app.page.waitForEvent('filechooser');
+  await app.pressButton('branding.logo.pick');
+  await (await fileChooser).setFiles(LOGO_PATH);
+  await app.getControl('button', 'branding.logo.remove').waitFor();
+}
+
+export async function toggleSections(app, sections) {
+  for (const section of sections) {
+    await app.getControl('checkbox', `report.sections.${section}`).click();
+  }
+}
