@@ -1,4 +1,6 @@
-import {screen, within} from '@testing-library/react-native';
+import {fireEvent, screen, within} from '@testing-library/react-native';
+import {sumBy} from 'es-toolkit/math/sumBy';
+import {AccessibilityInfo, StyleSheet} from 'react-native';
 import {
   advanceAppTime,
   enterText,
@@ -11,6 +13,7 @@ import {
   sortListRows,
 } from '../support/app';
 import {buildClient} from '../support/builders';
+import {createTestServices} from '../support/services';
 
 function getFirstRow() {
   return sortListRows(screen.getAllByTestId('term-row'))[0];
@@ -72,6 +75,34 @@ describe('the Learn tab', () => {
     expect(getSheetTitle()).toHaveTextContent('Five elements');
   });
 
+  it('announces a related term to screen readers', async () => {
+    await openTerm(/^Four Pillars/);
+
+    await pressButton('Five elements');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'Five elements',
+    );
+  });
+
+  it('closes the sheet on the escape gesture of VoiceOver', async () => {
+    await openTerm(/^Four Pillars/);
+
+    fireEvent(getSheetTitle(), 'accessibilityEscape');
+    await advanceAppTime(1000);
+
+    expect(screen.queryByTestId('sheet')).toBeNull();
+  });
+
+  it('hides the backdrop from screen readers', async () => {
+    await openTerm(/^Four Pillars/);
+
+    expect(screen.getByTestId('sheet-backdrop')).toHaveProp(
+      'accessible',
+      false,
+    );
+  });
+
   it('returns from a related term', async () => {
     await openTerm(/^Four Pillars/);
     await pressButton('Five elements');
@@ -90,6 +121,40 @@ describe('the Learn tab', () => {
 
     expect(getSheetTitle()).toHaveTextContent('Pillar');
   });
+});
+
+it('applies the bottom safe-area inset to the sheet once', async () => {
+  const bottomInset = 34;
+  await launchApp({
+    services: createTestServices({
+      initialWindowMetrics: {
+        frame: {x: 0, y: 0, width: 390, height: 844},
+        insets: {top: 47, right: 0, bottom: bottomInset, left: 0},
+      },
+    }),
+  });
+  await pressElement(screen.getByLabelText('Learn'));
+
+  await openTerm(/^Four Pillars/);
+
+  const views = screen
+    .getByTestId('sheet')
+    .findAll(node => node.type === 'View');
+  expect(
+    sumBy(
+      views,
+      view => StyleSheet.flatten(view.props.style)?.paddingBottom ?? 0,
+    ),
+  ).toBe(bottomInset);
+});
+
+it('opens the entry of the stem combination on Today', async () => {
+  await launchApp({records: {client: [buildClient()]}});
+  await openClient('沢田', 'Today');
+
+  await openTerm('Stem combination');
+
+  expect(getSheetTitle()).toHaveTextContent('Stem combination');
 });
 
 describe('the chart board', () => {

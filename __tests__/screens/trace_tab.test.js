@@ -1,14 +1,14 @@
-import {screen, userEvent} from '@testing-library/react-native';
+import {screen, within} from '@testing-library/react-native';
+import {STEP_DURATION_MS} from '../../src/screens/workspace/trace/use_step_player';
 import {
   advanceAppTime,
   launchApp,
+  layOutSheet,
   openClient,
   pressButton,
   pressControl,
 } from '../support/app';
 import {buildClient} from '../support/builders';
-
-const STEP_DURATION_MS = 5000;
 
 async function openTrace(clientOverrides) {
   await launchApp({records: {client: [buildClient(clientOverrides)]}});
@@ -95,12 +95,26 @@ it('stops autoplay when the screen loses focus', async () => {
   expect(screen.getByText('Step 1 of 5')).toBeOnTheScreen();
 });
 
-it('stops autoplay when a term is opened', async () => {
+it('opens the glossary entry of a term', async () => {
   await openTrace();
-  await pressButton('Autoplay');
 
-  await userEvent.press(screen.getByRole('button', {name: 'Water'}));
-  await advanceAppTime(STEP_DURATION_MS);
+  await pressButton('Water');
+  await layOutSheet();
 
-  expect(screen.getByText('Step 1 of 5')).toBeOnTheScreen();
+  expect(
+    within(screen.getByTestId('sheet')).getByRole('heading', {name: 'Water'}),
+  ).toBeOnTheScreen();
 });
+
+it.each(['Water', 'Month stem'])(
+  'stops autoplay when %s is opened',
+  async termName => {
+    await openTrace();
+    await pressButton('Autoplay');
+
+    await pressButton(termName);
+    await advanceAppTime(STEP_DURATION_MS);
+
+    expect(screen.getByText('Step 1 of 5')).toBeOnTheScreen();
+  },
+);

@@ -16,7 +16,7 @@ export default function StudyTerms({termIds, justify, onOpenTerm}) {
         <TermButton
           key={termId}
           termId={termId}
-          onPressIn={onOpenTerm}
+          onPress={onOpenTerm}
           style={styles.button}>
           <Badge
             label={t([`trace.concepts.${termId}`, `terms.${termId}`])}

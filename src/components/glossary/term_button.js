@@ -16,11 +16,15 @@ export const INLINE_HIT_SLOP = {
   right: SPACING.xs,
 };
 
-/** A Touchable that opens the glossary entry `termId` in a sheet. Not for use in a modal screen. */
-export default function TermButton({termId, ...touchableProps}) {
+/**
+ * A Touchable that calls `onPress`, if given, and opens the glossary entry `termId` in a sheet.
+ * Not for use in a modal screen.
+ */
+export default function TermButton({termId, onPress, ...touchableProps}) {
   const {t} = useTranslation();
 
   function openEntry() {
+    onPress?.();
     Keyboard.dismiss();
     SheetManager.show(TERM_SHEET_ID, {payload: {termId}});
   }

@@ -5,6 +5,7 @@ import {joinParts} from '../../locales/formatters';
 import {getGlossaryEntry, listRelatedEntries} from '../../locales/glossary';
 import {SPACING} from '../../theme/metrics';
 import {useLanguage} from '../app_context';
+import useChangeAnnouncement from '../hooks/use_change_announcement';
 import Card from '../layout/card';
 import Row from '../layout/row';
 import Section from '../layout/section';
@@ -25,6 +26,7 @@ export default function TermSheet({payload}) {
   const [termIdStack, setTermIdStack] = useState([payload.termId]);
   const entry = getGlossaryEntry(language, termIdStack.at(-1));
   const popTerm = () => setTermIdStack(termIdStack.slice(0, -1));
+  useChangeAnnouncement(entry.term);
 
   return (
     <Sheet

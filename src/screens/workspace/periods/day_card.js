@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {CaptionedTile} from '../../../components/chart/character_tile';
+import TermButton from '../../../components/glossary/term_button';
 import Icon from '../../../components/icon';
 import Card from '../../../components/layout/card';
 import Row from '../../../components/layout/row';
@@ -12,7 +13,7 @@ import PeriodBadges from './period_badges';
 
 const TILE_SIZE = 60;
 
-function LabelledTiles({label, characters}) {
+function LabeledTiles({label, characters}) {
   return (
     <View
       accessible
@@ -35,6 +36,28 @@ function LabelledTiles({label, characters}) {
   );
 }
 
+function Connector({hasStemCombination}) {
+  const {t} = useTranslation();
+  if (!hasStemCombination) {
+    return (
+      <View aria-hidden style={styles.connector}>
+        <Icon name="arrowLeftRight" size={28} color="textSecondary" />
+      </View>
+    );
+  }
+  return (
+    <TermButton
+      termId="relation.stemCombination"
+      aria-label={t('terms.relation.stemCombination')}
+      style={styles.connector}>
+      <AppText variant="caption" color="accent" isBold allowFontScaling={false}>
+        {t('today.combines')}
+      </AppText>
+      <Icon name="arrowLeftRight" size={28} color="accent" />
+    </TermButton>
+  );
+}
+
 /** The pillar of a day `reading` against `dayMaster`, with its headline and passages. */
 export default function DayCard({dayMaster, reading}) {
   const {t} = useTranslation();
@@ -48,24 +71,9 @@ export default function DayCard({dayMaster, reading}) {
         {formatDate(t, reading.date, 'dateWithWeekday')}
       </AppText>
       <Row justify="center" gap={null} style={styles.comparison}>
-        <LabelledTiles label={t('terms.dayMaster')} characters={[dayMaster]} />
-        <View aria-hidden style={styles.arrow}>
-          {hasStemCombination && (
-            <AppText
-              variant="caption"
-              color="accent"
-              isBold
-              allowFontScaling={false}>
-              {t('today.combines')}
-            </AppText>
-          )}
-          <Icon
-            name="arrowLeftRight"
-            size={28}
-            color={hasStemCombination ? 'accent' : 'textSecondary'}
-          />
-        </View>
-        <LabelledTiles
+        <LabeledTiles label={t('terms.dayMaster')} characters={[dayMaster]} />
+        <Connector hasStemCombination={hasStemCombination} />
+        <LabeledTiles
           label={t('today.dayPillar')}
           characters={[pillar.stem, pillar.branch]}
         />
@@ -86,7 +94,7 @@ export default function DayCard({dayMaster, reading}) {
 const styles = StyleSheet.create({
   comparison: {alignItems: 'flex-start'},
   tiles: {alignItems: 'center', gap: SPACING.xs},
-  arrow: {
+  connector: {
     width: 64,
     height: TILE_SIZE,
     alignItems: 'center',

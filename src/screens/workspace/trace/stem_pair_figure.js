@@ -65,7 +65,7 @@ function StemButton({stem, label, isSelected, onOpenTerm}) {
   return (
     <TermButton
       termId={`stem.${stem}`}
-      onPressIn={onOpenTerm}
+      onPress={onOpenTerm}
       style={styles.stem}>
       <LabeledTile label={label} caption={formatPolarityAndElement(t, stem)}>
         <CharacterTile

@@ -1,7 +1,8 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 
-const STEP_DURATION_MS = 5000;
+// Long enough to read a step's explanation, which is about 30 words.
+export const STEP_DURATION_MS = 8000;
 
 /**
  * Holds the current step of `trace`, which may be null. Autoplay stops at the last step, when
