@@ -2,6 +2,7 @@ import {
   formatBirthDate,
   formatRecentDate,
   formatSignedMinutes,
+  formatSignedNumber,
 } from '../../src/locales/formatters';
 import i18n from '../../src/locales/i18n';
 
@@ -23,6 +24,14 @@ it.each([
   expect(formatRecentDate(i18n.getFixedT('en'), date, '2027-01-08')).toBe(
     expected,
   );
+});
+
+it.each([
+  [2, '+2'],
+  [-1, '−1'],
+  [0, '±0'],
+])('formats the signed number %d as %s', (value, expected) => {
+  expect(formatSignedNumber(value)).toBe(expected);
 });
 
 it.each([

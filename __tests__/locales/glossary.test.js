@@ -158,6 +158,17 @@ describe('agreement with the engine', () => {
     },
   );
 
+  it('names the branches whose main stem has the opposite polarity', () => {
+    const branches = BRANCHES.filter(
+      branch => getPolarity(branch) !== getPolarity(getMainStem(branch)),
+    );
+
+    expect(getBodies('hiddenStemRole.main')).toEqual([
+      expect.stringContaining(`。${branches.join('・')}は`),
+      expect.stringMatching(`In ${branches.join('(, | and )')} its`),
+    ]);
+  });
+
   it.each(STEMS)('gives %s as the example of its ten god for 甲', stem => {
     expect(getBodies(`tenGod.${getTenGod('甲', stem)}`)).toEqual([
       expect.stringContaining(`甲なら${stem}`),

@@ -99,6 +99,12 @@ describe('This week', () => {
     expect(screen.getByText(/^Urgent requests may arrive/)).toBeOnTheScreen();
   });
 
+  it('says which score the bars show', async () => {
+    await openTab('This week');
+
+    expect(screen.getByText(/^Bars show the overall score/)).toBeOnTheScreen();
+  });
+
   it('moves on by one day at midnight', async () => {
     jest.setSystemTime(new Date(2027, 0, 8, 23, 59));
     await openTab('This week');
@@ -132,9 +138,41 @@ describe('Luck', () => {
   it('opens the current period to its reading on the free tier', async () => {
     await openTab('Luck');
 
-    await pressButton('Age 33–42 · 癸丑 · Rob Wealth · Decline · Now');
+    await pressButton('Age 33–42 · 癸丑 · Rob Wealth · Stage: Decline · Now');
 
     expect(screen.getByText('A decade of allies and rivals')).toBeOnTheScreen();
+  });
+
+  it('says that life stages are not about lifespan', async () => {
+    await openTab('Luck');
+
+    expect(screen.getByText(/nothing of health or lifespan/)).toBeOnTheScreen();
+  });
+
+  it.each([
+    [null, 1],
+    ['14:30', 0],
+  ])(
+    'with birthTime %s has %i notes that the start age is an estimate',
+    async (birthTime, expectedCount) => {
+      await openTab('Luck', {clientFields: {birthTime}});
+
+      expect(screen.queryAllByText(/start age is an estimate/)).toHaveLength(
+        expectedCount,
+      );
+    },
+  );
+
+  it('names the year in which a luck period changes', async () => {
+    await openTab('Luck', {services: createProServices()});
+
+    await pressButton(/^2031/);
+
+    expect(
+      screen.getByText(
+        'The luck period changes to 壬子 on the birthday in 2031.',
+      ),
+    ).toBeOnTheScreen();
   });
 
   it('marks the previous year as current before 立春', async () => {

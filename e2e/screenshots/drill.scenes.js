@@ -42,6 +42,8 @@ for (const [kind, promptKey] of Object.entries(PROMPT_KEYS)) {
     await pressDrillCard(app);
     await answerUntilPrompt(app, promptKey);
     await captureScreen(`drill_${kind}`);
+    await pressFirstChoice(app);
+    await captureScreen(`drill_${kind}_answered`);
   });
 }
 

@@ -77,12 +77,17 @@ export function formatPlaceName(t, code) {
   return getLanguage(t) === 'ja' ? place.name : place.romanizedName;
 }
 
+/** Formats `value` with its sign, such as +2, −1 or ±0. */
+export function formatSignedNumber(value, fractionDigits = 0) {
+  const magnitude = Math.abs(value).toFixed(fractionDigits);
+  const sign = value < 0 ? '−' : '+';
+  return `${Number(magnitude) === 0 ? '±' : sign}${magnitude}`;
+}
+
 /** Formats `minutes` with its sign, such as −15分 or +3.6 min. */
 export function formatSignedMinutes(t, minutes, fractionDigits = 0) {
-  const magnitude = Math.abs(minutes).toFixed(fractionDigits);
-  const sign = minutes < 0 ? '−' : '+';
   return t('format.minutes', {
-    minutes: `${Number(magnitude) === 0 ? '±' : sign}${magnitude}`,
+    minutes: formatSignedNumber(minutes, fractionDigits),
   });
 }
 

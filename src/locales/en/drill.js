@@ -60,7 +60,7 @@ export default {
   relationPartner: {
     prompt: {
       stemCombination: 'Which stem combines with it?',
-      branchCombination: 'Which branch forms a branch combination with it?',
+      branchCombination: 'Which is its partner in a branch combination?',
       clash: 'Which branch clashes with it?',
     },
     explanation: '{{character}} pairs with {{partner}}. {{rule}}',
@@ -68,7 +68,7 @@ export default {
   relationType: {
     prompt: 'Which relation do they form?',
     explanationWithOther:
-      '{{rule}} {{first}} and {{second}} also hold a second relation: {{otherRelation}}.',
+      '{{rule}} {{first}} and {{second}} hold a second relation: {{otherRelation}}.',
   },
   relationRule: {
     stemCombination: 'Stems five apart in the sequence combine: {{pairs}}.',

@@ -5,13 +5,17 @@ export default {
   current: 'Now',
   lifeStageLabel: 'Stage: {{lifeStage}}',
   changeNote: 'Ages are completed years. Periods change on the birthday.',
+  lifeStageNote:
+    'Life stages such as Sickness and Death name levels of energy. They say nothing of health or lifespan.',
+  unknownTimeNote:
+    'With no birth time, the start age is an estimate for a birth at noon.',
   timeline: {
     title: 'Annual timeline',
     note: 'Years begin at Start of Spring',
     legend: 'Bars show the overall score. Tap a year for details.',
     year: '{{year}}',
     luckChange:
-      'The luck period changes to {{characters}} on this year’s birthday.',
+      'The luck period changes to {{characters}} on the birthday in {{year}}.',
     relations: 'Relations of the year and luck period',
     natalRelations: 'Relations within the chart',
     positionPair: '{{first}} and {{second}} pillars',
@@ -20,7 +24,7 @@ export default {
   },
   beforeStart: {
     label: 'Month pillar',
-    headline: 'The years that lay the ground',
+    headline: 'The formative years',
     passage:
       'Until the first luck period begins, the month pillar stands in for it. Home and the adults nearby count for most in these years, and inborn temperament shows plainly.',
   },
@@ -47,7 +51,7 @@ export default {
     eatingGod: {
       headline: 'A decade for what you love',
       child:
-        'Talents come to light through play. Time spent happily absorbed is worth more than doing anything well.',
+        'Talents come to light through play. Time spent happily absorbed matters more than being good at something.',
       adult:
         'Food, home and self-expression give you more pleasure than ever. Share what you do for love, and it can lead to work and friendship.',
       senior:
@@ -128,8 +132,8 @@ export default {
     decline: 'Calm judgement serves better than speed.',
     sickness: 'Imagination grows richer, and with it sympathy for others.',
     death: 'A quieter mind makes it easier to think one thing through.',
-    tomb: 'Nothing seen or heard is wasted; it all goes into store.',
-    extinction: 'Old attachments loosen, and a change of heart comes easily.',
+    tomb: 'Nothing seen or heard is wasted; it is all stored up for later.',
+    extinction: 'The mind is quick to reset, and sees familiar things afresh.',
     conception: 'Privately, new hopes are slowly taking shape.',
     nurture: 'There is strength, too, in accepting other people’s kindness.',
   },
@@ -138,7 +142,7 @@ export default {
     favorable:
       'Stem and branch both bring favourable elements, so much of this should come naturally.',
     unfavorable:
-      'The elements add to the chart’s existing tilt, so it pays to keep something in reserve.',
+      'The elements add to the chart’s existing imbalance, so it pays to keep something in reserve.',
   },
   void: 'As the branch is void, give results time to appear, and put substance before show.',
 };

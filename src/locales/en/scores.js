@@ -13,7 +13,7 @@ export default {
       dayHalfTrine:
         'A half trine with the day branch puts you in step with others',
       unfavorable:
-        'Neither stem nor branch brings a favourable element, so the chart tilts further',
+        'Neither stem nor branch brings a favourable element, so the chart’s imbalance shows',
       dayClash: 'A clash with the day branch unsettles your routine',
       void: 'The branch is void, so results are slow to show',
     },
@@ -33,7 +33,7 @@ export default {
       wealth: 'A Wealth star helps turn work into income',
       eatingGodStem: 'An Eating God stem feeds Wealth, so your talents can pay',
       unfavorable: 'Lopsided elements make spending uneven',
-      robWealthStem: 'A Rob Wealth stem makes socialising expensive',
+      robWealthStem: 'A Rob Wealth stem can make socialising expensive',
       void: 'The branch is void, so estimates can miss the mark',
     },
     love: {

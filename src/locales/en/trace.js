@@ -74,7 +74,7 @@ export default {
       title: 'Count the days into the term',
       body: {
         threePart:
-          'A branch holds stems that take turns through the month, so first count the days that have passed since the solar term began. The count is never less than 1.',
+          'A branch holds stems that take turns through the month, so first count the days that have passed since the solar term began. A birth on the entry date also counts as day 1.',
         twentyEight:
           'A branch can hold stems that take turns through the month, so first count the days of the solar term. This table starts with the entry date as day 1.',
         mainOnly:
@@ -111,7 +111,7 @@ export default {
       title: 'Relate the two elements',
       body: {
         companion:
-          "A stem of the day master's own element belongs to the Companion group.",
+          'A stem of the day master’s own element belongs to the Companion group.',
         output:
           'The element that the day master generates is its Output. $t(trace.cycle.generates)',
         wealth:
@@ -157,12 +157,12 @@ export default {
       },
     },
     groups: {
-      title: 'See the elements from it',
+      title: 'Give each element its role',
       headline: 'Five elements, five groups',
       body: 'Seen from the day master, each element takes one role. Yin and yang split each role in two, which makes the ten gods.',
     },
     noTenGod: {
-      title: 'Why it has no ten god',
+      title: 'See why it has no ten god',
       headline: 'The day master has no ten god',
       body: 'A ten god is a relationship to the day master, so the day master itself takes none. Another {{stem}} elsewhere in the chart is a Friend.',
     },

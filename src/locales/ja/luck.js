@@ -5,12 +5,16 @@ export default {
   current: '現在',
   lifeStageLabel: '十二運 {{lifeStage}}',
   changeNote: '年齢は満年齢です。大運は誕生日に切り替わります。',
+  lifeStageNote:
+    '「病」「死」などの十二運は勢いのたとえで、健康や寿命のことではありません。',
+  unknownTimeNote:
+    '出生時刻が不明のため、立運は正午生まれとして求めた目安です。',
   timeline: {
     title: '年運',
     note: '年は立春で切り替わります',
     legend: '棒の高さは総合運です。年を押すと詳しく見られます。',
     year: '{{year}}年',
-    luckChange: 'この年の誕生日から、大運が{{characters}}に替わります。',
+    luckChange: '{{year}}年の誕生日から、大運が{{characters}}に替わります。',
     relations: '年運・大運との関係',
     natalRelations: '命式内の関係',
     positionPair: '{{first}}と{{second}}',
@@ -128,7 +132,8 @@ export default {
     sickness: '想像力が豊かになり、人の気持ちを汲む力も増します。',
     death: '心が静まり、ひとつのことを深く考えられるようになります。',
     tomb: '見聞きしたことは、蔵に納めるように内に蓄えられていきます。',
-    extinction: '気持ちの切り替えが早く、古いこだわりを手放しやすくなります。',
+    extinction:
+      '気持ちの切り替えが早く、物ごとを新鮮な目で見られるようになります。',
     conception: '胸の内では、やってみたいことが少しずつふくらみます。',
     nurture: '人の厚意を素直に受け取ることが、この時期の力になります。',
   },

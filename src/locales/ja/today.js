@@ -2,6 +2,7 @@ export default {
   dayPillar: '今日の干支',
   combines: '干合',
   scoresTitle: '今日の運勢と理由',
+  weekLegend: '目盛りは総合運です。日付を押すと詳しく見られます。',
   current: {luck: 'いまの大運', year: 'いまの年運', month: 'いまの月運'},
   beforeBirth: '誕生前',
   lastReading: '前回の鑑定',
@@ -63,9 +64,9 @@ export default {
   // Subject: approaches from outside. Only these two ten gods combine with a day master.
   stemCombination: {
     directWealth:
-      '日主と干合するため、外では心惹かれる人や品との縁も生まれやすくなります。',
+      '天干が日主と干合するため、心惹かれる人や品との出会いもありそうです。',
     directOfficer:
-      '日主と干合するため、外では目上の人から声がかかることもありそうです。',
+      '天干が日主と干合するため、目上の人から声がかかることもありそうです。',
   },
   // Subject: home and the people closest.
   branchRelations: {

@@ -29,6 +29,11 @@ export default observer(function LuckTab({chart}) {
         title={t('luck.title')}
         note={describeLuckStart(t, calculateLuck(chart))}
       />
+      {!chart.pillars.hour && (
+        <AppText variant="caption" color="textSecondary">
+          {t('luck.unknownTimeNote')}
+        </AppText>
+      )}
       <CardList>
         {buildLuckReadings(chart, today).map(reading => (
           <LuckRow key={reading.number} reading={reading} />
@@ -36,6 +41,9 @@ export default observer(function LuckTab({chart}) {
       </CardList>
       <AppText variant="caption" color="textSecondary">
         {t('luck.changeNote')}
+      </AppText>
+      <AppText variant="caption" color="textSecondary">
+        {t('luck.lifeStageNote')}
       </AppText>
     </ScrollPage>
   );

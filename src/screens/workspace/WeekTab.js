@@ -2,6 +2,7 @@ import {observer} from 'mobx-react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useStore} from '../../components/app_context';
+import ExpandableRow from '../../components/cells/expandable_row';
 import {rowStyles} from '../../components/cells/row_styles';
 import {CardList, Divider} from '../../components/layout/card';
 import Row from '../../components/layout/row';
@@ -15,7 +16,6 @@ import {
   describeScores,
 } from '../../readings/period_text';
 import {SPACING} from '../../theme/metrics';
-import ExpandableRow from './periods/expandable_row';
 import PeriodBadges from './periods/period_badges';
 import PillarTiles from './periods/pillar_tiles';
 import ScoreBreakdown from './periods/score_breakdown';
@@ -61,7 +61,8 @@ function DayRow({reading, isToday}) {
         describeScores(t, scores, ['overall']),
         headline,
       ])}
-      summary={summary}>
+      summary={summary}
+      isDense>
       <PeriodBadges pillar={pillar} relations={reading.relations} />
       <AppText variant="reading">{describePassages(t, reading)}</AppText>
       <Divider />
@@ -71,6 +72,7 @@ function DayRow({reading, isToday}) {
 }
 
 export default observer(function WeekTab({chart}) {
+  const {t} = useTranslation();
   const {today} = useStore().calendar;
   return (
     <ScrollPage>
@@ -83,6 +85,9 @@ export default observer(function WeekTab({chart}) {
           />
         ))}
       </CardList>
+      <AppText variant="caption" color="textSecondary">
+        {t('today.weekLegend')}
+      </AppText>
     </ScrollPage>
   );
 });

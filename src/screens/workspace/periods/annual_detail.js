@@ -121,6 +121,7 @@ export default function AnnualDetail({chart, age, onClose}) {
       {age > 0 && age === luckPeriod.startAge && (
         <AppText variant="caption" color="textSecondary">
           {t('luck.timeline.luckChange', {
+            year,
             characters: luckPeriod.stem + luckPeriod.branch,
           })}
         </AppText>

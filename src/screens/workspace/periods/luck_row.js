@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import ExpandableRow from '../../../components/cells/expandable_row';
 import {rowStyles} from '../../../components/cells/row_styles';
 import Row from '../../../components/layout/row';
 import AppText from '../../../components/text/app_text';
@@ -10,7 +11,6 @@ import {
   describePassages,
   describePeriodPillar,
 } from '../../../readings/period_text';
-import ExpandableRow from './expandable_row';
 import PeriodBadges from './period_badges';
 import PillarTiles from './pillar_tiles';
 
@@ -20,9 +20,8 @@ export default function LuckRow({reading}) {
   const {pillar, isCurrent} = reading;
   const isBeforeStart = reading.number === 0;
   const ageRange = describeAgeRange(t, reading);
-  const description = isBeforeStart
-    ? t('luck.beforeStart.label')
-    : t(`terms.lifeStage.${pillar.lifeStage}`);
+  const lifeStage = t(`terms.lifeStage.${pillar.lifeStage}`);
+  const description = isBeforeStart ? t('luck.beforeStart.label') : lifeStage;
 
   const summary = (
     <Row>
@@ -61,11 +60,12 @@ export default function LuckRow({reading}) {
       label={joinParts(t, [
         ageRange,
         describePeriodPillar(t, pillar),
-        description,
+        isBeforeStart ? description : t('luck.lifeStageLabel', {lifeStage}),
         pillar.isVoid && t('terms.void'),
         isCurrent && t('luck.current'),
       ])}
-      summary={summary}>
+      summary={summary}
+      isDense>
       <AppText variant="heading" role="heading">
         {t(reading.headlineKey)}
       </AppText>
@@ -77,5 +77,5 @@ export default function LuckRow({reading}) {
 
 const styles = StyleSheet.create({
   ageRange: {width: 76},
-  names: {columnGap: 6},
+  names: {maxWidth: '100%', columnGap: 6},
 });

@@ -1,6 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useLanguage} from '../../../components/app_context';
+import ExpandableRow, {
+  DENSE_END_INSET,
+} from '../../../components/cells/expandable_row';
 import ElementText from '../../../components/chart/element_text';
 import {CardList, Divider} from '../../../components/layout/card';
 import Row from '../../../components/layout/row';
@@ -13,7 +16,6 @@ import {
   describeScores,
 } from '../../../readings/period_text';
 import {SPACING} from '../../../theme/metrics';
-import ExpandableRow, {SUMMARY_END_INSET} from './expandable_row';
 import PeriodBadges from './period_badges';
 import {PillarCaption} from './pillar_tiles';
 import ScoreBreakdown from './score_breakdown';
@@ -78,7 +80,8 @@ function MonthRow({month, isCurrent}) {
         describePeriodPillar(t, pillar),
         describeScores(t, scores),
       ])}
-      summary={summary}>
+      summary={summary}
+      isDense>
       <AppText variant="caption" color="textSecondary">
         {t('monthly.termEntry', {
           term,
@@ -128,7 +131,7 @@ export default function MonthTable({months, currentMonth}) {
 const styles = StyleSheet.create({
   header: {
     paddingLeft: SPACING.lg,
-    paddingRight: SUMMARY_END_INSET,
+    paddingRight: DENSE_END_INSET,
     paddingVertical: SPACING.sm,
   },
   date: {flex: 1.5},

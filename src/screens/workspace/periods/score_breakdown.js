@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {rowStyles} from '../../../components/cells/row_styles';
 import Row from '../../../components/layout/row';
 import AppText from '../../../components/text/app_text';
+import {formatSignedNumber} from '../../../locales/formatters';
 import {
   BASE_SCORE,
   MAX_SCORE,
@@ -22,7 +23,7 @@ function Reason({reason: {points, textKey}}) {
         color={points > 0 ? 'accent' : 'textSecondary'}
         isBold
         style={styles.points}>
-        {points > 0 ? `+${points}` : `−${-points}`}
+        {formatSignedNumber(points)}
       </AppText>
       <AppText variant="footnote" color="textSecondary" style={rowStyles.fill}>
         {t(textKey)}
