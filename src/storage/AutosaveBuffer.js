@@ -22,6 +22,19 @@ export default class AutosaveBuffer {
     return this.changes.has(key) ? 'saving' : 'saved';
   }
 
+  listRemovedKeys() {
+    return Array.from(this.changes.values())
+      .filter(change => change.value === null)
+      .map(change => change.key);
+  }
+
+  /** Returns a buffer with the current changes, which later changes do not reach. */
+  createCopy() {
+    const copy = new AutosaveBuffer();
+    this.changes.forEach(change => copy.addChange(change));
+    return copy;
+  }
+
   listKeys(keyPrefix) {
     if (this.changes.size === 0) {
       return [];

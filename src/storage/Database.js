@@ -4,6 +4,7 @@ import {noop} from 'es-toolkit/function/noop';
 import {limitAsync} from 'es-toolkit/promise/limitAsync';
 import {forEachInBatches} from '../utils/batches';
 import AutosaveBuffer from './AutosaveBuffer';
+import ChangeTracker from './ChangeTracker';
 import {HEADER_KEY, parseHeader} from './header';
 import IndexedStorage from './IndexedStorage';
 import {buildCollectionPath, buildRecordKey} from './keys';
@@ -26,7 +27,10 @@ export default class Database {
     this.enqueue = limitAsync(task => task(), 1);
     this.autosaveBuffer = new AutosaveBuffer();
     this.decoder = new RecordDecoder();
+    this.changeTracker = new ChangeTracker(this.storage);
     this.generation = null;
+    // Differs from `generation` only while the stores reload after a restore.
+    this.writeGeneration = null;
   }
 
   get unreadableCount() {
@@ -37,11 +41,17 @@ export default class Database {
     return this.autosaveBuffer.hasFailures;
   }
 
+  get isBackedUp() {
+    return this.changeTracker.hasMarker.get() && !this.hasFailedAutosaves;
+  }
+
   open() {
     return this.enqueue(async () => {
       await this.storage.open();
       const [[, headerValue]] = await this.storage.readPairs([HEADER_KEY]);
       this.generation = parseHeader(headerValue).generation;
+      this.writeGeneration = this.generation;
+      this.changeTracker.open(this.generation);
     });
   }
 
@@ -91,11 +101,11 @@ export default class Database {
    */
   writeRecords(entries) {
     const pairs = entries.map(({type, record, isRemoval}) => [
-      this.buildKey(type, record),
+      this.buildWriteKey(type, record),
       isRemoval ? TOMBSTONE : JSON.stringify(record),
     ]);
     return this.enqueue(async () => {
-      await this.storage.writePairs(this.decoder.addUnreadableCopies(pairs));
+      await this.writePairs(pairs);
       this.autosaveBuffer.discardChanges(key =>
         pairs.some(([writtenKey]) => writtenKey === key),
       );
@@ -108,16 +118,16 @@ export default class Database {
 
   /** Removes one record, and rejects on failure. */
   removeRecord(type, identity) {
-    const key = this.buildKey(type, identity);
+    const key = this.buildWriteKey(type, identity);
     return this.enqueue(() => this.removeKeys([key]));
   }
 
   /** Removes a client and then its records. It rejects only when the client is still stored. */
   removeClient(clientId) {
     return this.enqueue(async () => {
-      await this.removeKeys([this.buildKey('client', {id: clientId})]);
+      await this.removeKeys([this.buildWriteKey('client', {id: clientId})]);
       const orphanKeys = CLIENT_SCOPED_TYPES.flatMap(type =>
-        this.listKeys(type, clientId),
+        this.listKeys(type, clientId, this.writeGeneration),
       );
       this.autosaveBuffer.discardChanges(key => orphanKeys.includes(key));
       // Orphans are never read, and the next sweep removes those that remain.
@@ -128,7 +138,7 @@ export default class Database {
   /** Writes `record` without rejecting. Until that succeeds it is kept, and reads return it. */
   autosaveRecord(type, record) {
     this.autosaveBuffer.addChange({
-      key: this.buildKey(type, record),
+      key: this.buildWriteKey(type, record),
       value: JSON.stringify(record),
     });
     return this.flushAutosaves();
@@ -137,7 +147,7 @@ export default class Database {
   /** Removes a record with the guarantees of autosaveRecord. */
   autosaveRemoval(type, identity) {
     this.autosaveBuffer.addChange({
-      key: this.buildKey(type, identity),
+      key: this.buildWriteKey(type, identity),
       value: null,
     });
     return this.flushAutosaves();
@@ -146,10 +156,8 @@ export default class Database {
   flushAutosaves() {
     const writeChange = ({key, value}) =>
       value === null
-        ? this.storage.removeKeys([key])
-        : this.storage.writePairs(
-            this.decoder.addUnreadableCopies([[key, value]]),
-          );
+        ? this.removeStoredKeys([key])
+        : this.writePairs([[key, value]]);
     return this.enqueue(() => this.autosaveBuffer.flushChanges(writeChange));
   }
 
@@ -158,13 +166,29 @@ export default class Database {
     return this.autosaveBuffer.getSaveState(this.buildKey(type, identity));
   }
 
+  /** Marks the records as backed up, unless there were more than `expectedChangeCount` changes. */
+  markBackedUp(expectedChangeCount) {
+    return this.enqueue(() =>
+      this.changeTracker.markBackedUp(expectedChangeCount),
+    );
+  }
+
   buildKey(type, identity) {
     return buildRecordKey(this.generation, type, identity);
   }
 
+  buildWriteKey(type, identity) {
+    return buildRecordKey(this.writeGeneration, type, identity);
+  }
+
+  /** Lists the id of every stored client, readable or not. */
+  listClientIds() {
+    return this.storage.listIds(buildCollectionPath(this.generation, 'client'));
+  }
+
   /** Lists the stored and the unsaved keys of a collection. */
-  listKeys(type, clientId) {
-    const collectionPath = buildCollectionPath(this.generation, type, clientId);
+  listKeys(type, clientId, generation = this.generation) {
+    const collectionPath = buildCollectionPath(generation, type, clientId);
     const storedKeys = this.storage.listKeys(collectionPath);
     const unsavedKeys = this.autosaveBuffer.listKeys(`${collectionPath}/`);
     return unsavedKeys.length === 0
@@ -176,8 +200,18 @@ export default class Database {
     return this.autosaveBuffer.applyChanges(await this.storage.readPairs(keys));
   }
 
-  async removeKeys(keys) {
+  async writePairs(pairs) {
+    await this.changeTracker.trackChange(pairs.map(([key]) => key));
+    await this.storage.writePairs(this.decoder.addUnreadableCopies(pairs));
+  }
+
+  async removeStoredKeys(keys) {
+    await this.changeTracker.trackChange(keys);
     await this.storage.removeKeys(keys);
+  }
+
+  async removeKeys(keys) {
+    await this.removeStoredKeys(keys);
     this.autosaveBuffer.discardChanges(key => keys.includes(key));
     this.decoder.untrackKeys(keys);
   }

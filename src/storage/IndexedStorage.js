@@ -29,6 +29,11 @@ export default class IndexedStorage {
     return this.listIds(collectionPath).map(id => `${collectionPath}/${id}`);
   }
 
+  hasKey(key) {
+    const {collectionPath, id} = splitKey(key);
+    return this.idsByCollection.get(collectionPath)?.has(id) ?? false;
+  }
+
   /** Resolves to a `[key, value]` pair for each of `keys`. An absent key has the value null. */
   async readPairs(keys) {
     const pairs = [];

@@ -6,6 +6,10 @@ import {RECORD_TYPES} from './record_types';
 /** Reads as absent. Storage has no call that both writes and removes in one transaction. */
 export const TOMBSTONE = 'null';
 
+export function isAbsentValue(value) {
+  return value === null || value === TOMBSTONE;
+}
+
 /** Turns stored text into validated records, and tracks the values that are not valid. */
 export default class RecordDecoder {
   constructor() {
@@ -14,7 +18,7 @@ export default class RecordDecoder {
 
   /** Returns the record of `type` stored as `value`, or null when it is absent or unreadable. */
   decodeRecord(type, key, value) {
-    if (value === null || value === TOMBSTONE) {
+    if (isAbsentValue(value)) {
       return null;
     }
     const {schema, isDerived} = RECORD_TYPES[type];

@@ -20,3 +20,7 @@ export function parseHeader(value) {
     value === null ? INITIAL_HEADER : JSON.parse(value),
   );
 }
+
+export function serializeHeader(generation) {
+  return JSON.stringify({formatVersion: FORMAT_VERSION, generation});
+}

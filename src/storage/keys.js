@@ -24,6 +24,13 @@ export function parseCollectionPath(collectionPath) {
   return {prefix, type, clientId};
 }
 
+/** Returns whether `path`, a key or a collection path, holds user data outside `generation`. */
+export function isOfOtherGeneration(path, generation) {
+  return (
+    !path.startsWith(`${generation}/`) && !path.startsWith(`${DEVICE_PREFIX}/`)
+  );
+}
+
 /** `identity` is the record, or an object with its id field and `clientId`. */
 export function buildRecordKey(generation, type, identity) {
   const {idField} = RECORD_TYPES[type];

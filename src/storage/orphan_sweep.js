@@ -1,20 +1,18 @@
 import {noop} from 'es-toolkit/function/noop';
 import {forEachInBatches} from '../utils/batches';
-import {DEVICE_PREFIX, buildCollectionPath, parseCollectionPath} from './keys';
+import {isOfOtherGeneration, parseCollectionPath} from './keys';
 
 const COLLECTIONS_PER_BATCH = 1000;
 
 /** A client whose record is unreadable still has its key, so its notes are not orphans. */
-function createOrphanPredicate({generation, storage}) {
-  const clientIds = new Set(
-    storage.listIds(buildCollectionPath(generation, 'client')),
-  );
+function createOrphanPredicate(database) {
+  const clientIds = new Set(database.listClientIds());
   return collectionPath => {
-    const {prefix, clientId} = parseCollectionPath(collectionPath);
-    if (prefix === String(generation)) {
-      return clientId !== undefined && !clientIds.has(clientId);
-    }
-    return prefix !== DEVICE_PREFIX;
+    const {clientId} = parseCollectionPath(collectionPath);
+    return (
+      isOfOtherGeneration(collectionPath, database.generation) ||
+      (clientId !== undefined && !clientIds.has(clientId))
+    );
   };
 }
 
