@@ -53,6 +53,14 @@ export default class MemoryFileSystem {
     return this.readBytes(path).length;
   }
 
+  async getFreeByteCount() {
+    return this.isFull ? 0 : Infinity;
+  }
+
+  async readSignature(path, byteCount) {
+    return String.fromCharCode(...this.readBytes(path).subarray(0, byteCount));
+  }
+
   async readText(path) {
     return new TextDecoder('utf-8', {ignoreBOM: true}).decode(
       this.readBytes(path),

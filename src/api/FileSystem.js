@@ -2,8 +2,10 @@ import {
   CachesDirectoryPath,
   DocumentDirectoryPath,
   exists,
+  getFSInfo,
   mkdir,
   moveFile,
+  read,
   readdir,
   stat,
   unlink,
@@ -46,6 +48,15 @@ export default class FileSystem {
 
   async getFileSize(path) {
     return Number((await stat(path)).size);
+  }
+
+  async getFreeByteCount() {
+    return (await getFSInfo()).freeSpace;
+  }
+
+  /** Resolves to the first `byteCount` bytes of the file, one character each. */
+  readSignature(path, byteCount) {
+    return read(path, byteCount, 0, 'ascii');
   }
 
   readText(path) {

@@ -31,6 +31,10 @@ const Comparison = types
       self.clientIds[sideIndex] = clientId;
     },
 
+    clearSelection() {
+      self.clientIds = [null, null];
+    },
+
     swapClients() {
       getRoot(self).subscription.assertCanUse('compare');
       self.clientIds = [self.clientIds[1], self.clientIds[0]];

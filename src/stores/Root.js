@@ -3,6 +3,7 @@ import {Mutex} from 'es-toolkit/promise/mutex';
 import {addDisposer, flow, getEnv, types} from 'mobx-state-tree';
 import {calculateChart, getBirthInput} from '../bazi/chart';
 import Database from '../storage/Database';
+import {retireOldGeneration} from '../storage/generations';
 import {sweepOrphans} from '../storage/orphan_sweep';
 import Backup from './Backup';
 import Branding from './Branding';
@@ -12,6 +13,7 @@ import ClientSearch from './ClientSearch';
 import Comparison from './Comparison';
 import CsvTransfer from './CsvTransfer';
 import Drill from './Drill';
+import {createExclusiveFlow} from './exclusive_flow';
 import Files from './Files';
 import Workspace from './models/Workspace';
 import Preferences from './Preferences';
@@ -89,12 +91,46 @@ const Root = types
         yield sweepOrphans(database);
       }),
 
+      /**
+       * Replaces everything in memory after a restore has switched the generation. Exclusive, so
+       * that a save that waited for the restore ends first, in the old generation.
+       */
+      reloadRecords: createExclusiveFlow(self, function* () {
+        const workspaces = Array.from(self.workspaces.values());
+        const openWorkspaces = workspaces.filter(
+          ({status}) => status !== 'closed',
+        );
+        for (const workspace of workspaces) {
+          workspace.unload();
+          workspace.selectPartner(null);
+        }
+        self.comparison.clearSelection();
+        try {
+          yield self.settings.load();
+          yield self.clients.load();
+        } catch {
+          self.status = 'failed';
+          return;
+        }
+        self.searchIndex.build();
+        yield self.drill.load();
+        yield retireOldGeneration(database);
+        // Not awaited: they wait for this flow to end.
+        openWorkspaces
+          .filter(workspace => workspace.client)
+          .forEach(workspace => workspace.load());
+      }),
+
+      saveNoteDrafts() {
+        self.workspaces.forEach(workspace => workspace.noteDraft.save());
+      },
+
       handleLifecycleChange(isForeground) {
         if (isForeground) {
           self.calendar.readClock();
           self.subscription.refresh();
         } else {
-          self.workspaces.forEach(workspace => workspace.noteDraft.save());
+          self.saveNoteDrafts();
         }
         self.retrySaving();
       },

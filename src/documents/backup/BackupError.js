@@ -1,0 +1,19 @@
+/**
+ * Why a backup cannot be made or restored. `reason` is a key under `backup.errors` in the locales.
+ * `location` names the record at fault, such as 'note #3', and never holds client data.
+ */
+export default class BackupError extends Error {
+  constructor(reason, location) {
+    super(`backup failed with reason ${reason}`);
+    this.name = 'BackupError';
+    this.reason = reason;
+    this.location = location;
+  }
+}
+
+/** Returns a rejection handler that throws a BackupError with `reason` instead. */
+export function rejectWith(reason) {
+  return () => {
+    throw new BackupError(reason);
+  };
+}

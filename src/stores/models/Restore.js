@@ -1,0 +1,183 @@
+import {noop} from 'es-toolkit/function/noop';
+import {flow, getEnv, getParent, getRoot, types} from 'mobx-state-tree';
+import {DEFAULT_CALCULATION_METHOD} from '../../bazi/calculation_method';
+import BackupError from '../../documents/backup/BackupError';
+import {switchGeneration} from '../../storage/generations';
+import {countRecords} from '../../storage/snapshot';
+import {assertCanCopyFile, readBackupFile} from '../backup_reader';
+import {createExclusiveFlow} from '../exclusive_flow';
+
+const COUNTED_TYPES = ['client', 'note', 'historyEntry'];
+// The rest of the progress stands for reloading and for removing the old records.
+const WRITE_PROGRESS_SHARE = 0.9;
+
+/** Restoring a backup: pickFile validates it, and replaceData applies it. */
+const Restore = types
+  .model('Restore', {
+    status: types.optional(
+      types.enumeration([
+        'idle',
+        'picking',
+        'validating',
+        'confirming',
+        'restoring',
+      ]),
+      'idle',
+    ),
+    progress: 0,
+  })
+  // `candidate` is a result of readBackupFile. `counts` is `[{type, backupCount, currentCount}]`.
+  .volatile(() => ({candidate: null, counts: []}))
+  .actions(self => {
+    const {createUuid, database, documentPicker, fileSystem} = getEnv(self);
+
+    async function readPickedFile(pickedFile) {
+      const {files} = getRoot(self);
+      await assertCanCopyFile(fileSystem, pickedFile);
+      const workingDirectory = await files.createTemporaryDirectory();
+      const zipPath = await files.copyPickedFile(pickedFile);
+      try {
+        return await readBackupFile(getEnv(self), {
+          zipPath,
+          workingDirectory,
+          onProgress: self.setProgress,
+        });
+      } finally {
+        await fileSystem.removePath(zipPath).catch(noop);
+        await fileSystem.removePath(workingDirectory).catch(noop);
+      }
+    }
+
+    async function compareCounts({recordsByType}) {
+      const counts = [];
+      for (const type of COUNTED_TYPES) {
+        counts.push({
+          type,
+          backupCount: recordsByType[type].length,
+          currentCount: await countRecords(database, type),
+        });
+      }
+      return counts;
+    }
+
+    async function writeCandidate({createdAt, recordsByType, logo}) {
+      const {logoDirectory} = getRoot(self).settings;
+      const logoUri = logo && `${createUuid()}.${logo.extension}`;
+      const settings = {
+        businessName: null,
+        calculationMethod: DEFAULT_CALCULATION_METHOD,
+        ...recordsByType.settings[0],
+        logoUri,
+        lastBackupAt: createdAt,
+      };
+      try {
+        if (logo) {
+          await fileSystem.makeDirectory(logoDirectory);
+          await fileSystem.writeBase64(
+            `${logoDirectory}/${logoUri}`,
+            logo.base64,
+          );
+        }
+        await switchGeneration(
+          database,
+          {...recordsByType, settings: [settings]},
+          fraction => self.setProgress(fraction * WRITE_PROGRESS_SHARE),
+        );
+      } catch (error) {
+        if (logo) {
+          await fileSystem.removePath(`${logoDirectory}/${logoUri}`);
+        }
+        throw error;
+      }
+    }
+
+    /** Removes the previous logo, and any that an interrupted restore left. */
+    async function removeUnusedLogos() {
+      const {logoDirectory, logoUri} = getRoot(self).settings;
+      for (const fileName of await fileSystem.listFileNames(logoDirectory)) {
+        if (fileName !== logoUri) {
+          await fileSystem.removePath(`${logoDirectory}/${fileName}`);
+        }
+      }
+    }
+
+    function reset() {
+      self.status = 'idle';
+      self.candidate = null;
+    }
+
+    return {
+      setProgress(fraction) {
+        self.progress = fraction;
+      },
+
+      /**
+       * Lets the user pick a backup, and changes no record. Resolves to `{status}`: 'validated',
+       * 'cancelled', or 'failed' with the `reason` and `location` of a BackupError.
+       */
+      pickFile: flow(function* () {
+        getRoot(self).subscription.assertCanUse('restore');
+        if (self.status !== 'idle' || getParent(self).isExporting) {
+          return {status: 'cancelled'};
+        }
+        self.status = 'picking';
+        try {
+          const pickedFile = yield documentPicker.pickFile();
+          if (!pickedFile) {
+            reset();
+            return {status: 'cancelled'};
+          }
+          self.status = 'validating';
+          self.progress = 0;
+          self.candidate = yield readPickedFile(pickedFile);
+          self.counts = yield compareCounts(self.candidate);
+          self.status = 'confirming';
+          return {status: 'validated'};
+        } catch (error) {
+          reset();
+          const {reason, location} =
+            error instanceof BackupError ? error : {reason: 'unreadableFile'};
+          return {status: 'failed', reason, location};
+        }
+      }),
+
+      discardCandidate() {
+        if (self.status === 'confirming') {
+          reset();
+        }
+      },
+
+      switchToCandidate: createExclusiveFlow(self, function* () {
+        yield writeCandidate(self.candidate);
+      }),
+
+      /**
+       * Replaces all data with the validated backup. Resolves to `{status: 'completed'}`, or to
+       * `{status: 'failed', reason}` with nothing changed and the backup kept for another attempt.
+       */
+      replaceData: flow(function* () {
+        const root = getRoot(self);
+        root.subscription.assertCanUse('restore');
+        if (self.status !== 'confirming') {
+          return {status: 'cancelled'};
+        }
+        self.status = 'restoring';
+        self.progress = 0;
+        try {
+          yield self.switchToCandidate();
+        } catch {
+          self.status = 'confirming';
+          return {status: 'failed', reason: 'diskFull'};
+        }
+        yield root.reloadRecords();
+        // After a failed reload, the settings in memory may still name the old logo.
+        if (root.status === 'ready') {
+          yield removeUnusedLogos().catch(noop);
+        }
+        reset();
+        return {status: 'completed'};
+      }),
+    };
+  });
+
+export default Restore;
