@@ -67,20 +67,29 @@ const Clients = types
       }),
 
       /**
-       * Writes `client` and `otherEntries` in one transaction, and shows the client only then.
-       * Call it from an exclusive flow.
+       * Writes `clients` and `otherEntries`, up to 500 in all, in one transaction, and shows the
+       * clients only then. Call it from an exclusive flow.
        */
-      writeClient: flow(function* (client, otherEntries = []) {
-        const record = v.parse(
-          ClientSchema,
-          {...client, updatedAt: createTimestamp(self)},
-          {message: 'client must match ClientSchema'},
+      writeClients: flow(function* (clients, otherEntries = []) {
+        const updatedAt = createTimestamp(self);
+        const records = clients.map(client =>
+          v.parse(
+            ClientSchema,
+            {...client, updatedAt},
+            {message: 'client must match ClientSchema'},
+          ),
         );
         yield database.writeRecords([
-          {type: 'client', record},
+          ...records.map(record => ({type: 'client', record})),
           ...otherEntries,
         ]);
-        setRecord(record);
+        records.forEach(setRecord);
+        return records;
+      }),
+
+      /** Like writeClients, for one `client`. */
+      writeClient: flow(function* (client, otherEntries) {
+        const [record] = yield self.writeClients([client], otherEntries);
         return record;
       }),
 

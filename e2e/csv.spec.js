@@ -1,0 +1,40 @@
+import {readFile} from 'node:fs/promises';
+import Encoding from 'encoding-japanese';
+import {SAMPLE_SHEET} from '../dev/samples/client_sheet';
+import {getSettingsRow, openCsvImport, pickCsvFile} from './support/csv';
+import {expect, test} from './support/fixtures';
+
+test('a CP932 list imports, and its export holds only duplicates', async ({
+  app,
+  page,
+}) => {
+  await app.launch({billing: 'pro'});
+  await openCsvImport(app);
+  await pickCsvFile(
+    app,
+    Encoding.convert(SAMPLE_SHEET, {
+      from: 'UNICODE',
+      to: 'SJIS',
+      type: 'array',
+    }),
+  );
+  await app.pickOption('csv.prefecture.label', '13');
+  await page.getByRole('button', {name: 'Add 5 clients'}).click();
+  await app.pressButton('csv.result.showClients');
+
+  await app.load({billing: 'pro'});
+  await expect(app.getClientRow('髙木 早苗')).toBeVisible();
+  await app.selectTab('settings.title');
+  const download = page.waitForEvent('download');
+  await getSettingsRow(app, 'csv.export.title').click();
+  const exportedBytes = await readFile(await (await download).path());
+  await openCsvImport(app);
+  await pickCsvFile(app, exportedBytes);
+
+  await expect(
+    page.getByRole('button', {name: 'Duplicates: 5 rows'}),
+  ).toBeVisible();
+  await expect(
+    app.getControl('button', 'csv.preview.nothingToAdd'),
+  ).toBeDisabled();
+});

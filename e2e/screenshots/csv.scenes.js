@@ -1,0 +1,89 @@
+import {SAMPLE_SHEET, buildSampleSheet} from '../../dev/samples/client_sheet';
+import {formatCount} from '../../src/screens/data/csv/import_text';
+import {getSettingsRow, openCsvImport, pickCsvFile} from '../support/csv';
+import {test} from './fixtures';
+
+function openRowGroup(app, rowGroup) {
+  return app.pressPickerRow(`csv.groups.${rowGroup}.title`);
+}
+
+function confirmImport({page, t}, clientCount) {
+  return page
+    .getByRole('button', {
+      name: formatCount(t, 'csv.preview.confirm', clientCount),
+    })
+    .click();
+}
+
+test('csv import', async ({app, page, captureScreen}) => {
+  await app.launch({billing: 'pro'});
+  await openCsvImport(app);
+  await captureScreen('csv_start');
+  await pickCsvFile(app, SAMPLE_SHEET);
+  await captureScreen('csv_preview');
+  await page.getByText(app.t('csv.columns.footer')).scrollIntoViewIfNeeded();
+  await app.setStorageFault('full');
+  await confirmImport(app, 4);
+  await captureScreen('csv_write_failed');
+  await app.setStorageFault(null);
+  await confirmImport(app, 4);
+  await captureScreen('csv_result');
+});
+
+test('csv rows', async ({app, captureScreen}) => {
+  await app.launch({billing: 'pro'});
+  await openCsvImport(app);
+  await pickCsvFile(
+    app,
+    `${SAMPLE_SHEET}\r\n${'長'.repeat(60)} 花子,,,,,東京,`,
+  );
+  for (const rowGroup of ['new', 'duplicate', 'invalid']) {
+    await openRowGroup(app, rowGroup);
+    await captureScreen(`csv_rows_${rowGroup}`);
+    await app.pressButton('common.back');
+  }
+  await app.pressButton('csv.preview.showRows');
+  await captureScreen('csv_rows_unknown_municipality');
+});
+
+test('csv faults', async ({app, captureScreen}) => {
+  await app.launch({billing: 'pro'});
+  await openCsvImport(app);
+  await pickCsvFile(app, 'PK', {name: '顧客名簿.xlsx'});
+  await captureScreen('csv_refused');
+  await pickCsvFile(app, '林 誠,男,1972/11/29', {
+    buttonKey: 'csv.file.chooseAnother',
+  });
+  await captureScreen('csv_unmapped');
+});
+
+test('csv progress', async ({app, page, captureScreen}) => {
+  await app.launch({billing: 'pro'});
+  await openCsvImport(app);
+  await pickCsvFile(app, buildSampleSheet(20000));
+  await openRowGroup(app, 'new');
+  await app.pressButton('common.back');
+  await page.evaluate(() => {
+    const {storage} = window.previewServices;
+    let writeCount = 0;
+    storage.setMany = () =>
+      new Promise(resolve => writeCount++ < 12 && resolve());
+  });
+  await confirmImport(app, 20000);
+  await page.getByText('15%').waitFor();
+  await captureScreen('csv_progress');
+});
+
+test('csv settings', async ({app, page, captureScreen}) => {
+  await app.launch({clientCount: 1});
+  await app.selectTab('settings.title');
+  await getSettingsRow(app, 'csv.title').scrollIntoViewIfNeeded();
+  await captureScreen('csv_locked');
+  await getSettingsRow(app, 'csv.export.title').click();
+  await app.pressButton('subscription.paywall.subscribe');
+  await page.evaluate(() => {
+    window.previewServices.fileSystem.isFull = true;
+  });
+  await getSettingsRow(app, 'csv.export.title').click();
+  await captureScreen('csv_export_failed');
+});

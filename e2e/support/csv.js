@@ -1,0 +1,21 @@
+export function getSettingsRow(app, key) {
+  return app.page.getByRole('button', {name: new RegExp(`^${app.t(key)}`)});
+}
+
+export async function openCsvImport(app) {
+  await app.selectTab('settings.title');
+  await getSettingsRow(app, 'csv.title').click();
+}
+
+/** Presses the button with the text of `buttonKey`, and picks a file `name` that holds `content`. */
+export async function pickCsvFile(
+  app,
+  content,
+  {name = '顧客名簿.csv', buttonKey = 'csv.file.choose'} = {},
+) {
+  const fileChooser = app.page.waitForEvent('filechooser');
+  await app.pressButton(buttonKey);
+  await (
+    await fileChooser
+  ).setFiles({name, mimeType: 'text/csv', buffer: Buffer.from(content)});
+}

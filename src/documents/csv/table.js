@@ -1,0 +1,134 @@
+import Encoding from 'encoding-japanese';
+import {maxBy} from 'es-toolkit/array/maxBy';
+import Papa from 'papaparse';
+import {matchHeaders} from './columns';
+import CsvFileError from './CsvFileError';
+import {parseDateCell} from './value_cells';
+
+export const MAX_FILE_MEGABYTES = 20;
+export const MAX_ROW_COUNT = 20000;
+
+const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024;
+const MAX_TITLE_ROW_COUNT = 30;
+const ENCODINGS = ['UTF16', 'UTF8', 'SJIS'];
+const DELIMITERS = [',', '\t', ';', '|'];
+// A zip archive (.xlsx, .numbers, .ods) and a compound file (.xls).
+const WORKBOOK_SIGNATURES = [
+  [0x50, 0x4b, 0x03, 0x04],
+  [0xd0, 0xcf, 0x11, 0xe0],
+];
+const WORKBOOK_NAME_PATTERN = /\.(xlsx|xlsm|numbers|ods)$/i;
+
+/** Throws a CsvFileError for a file that its `name` or `size` rules out. Either may be null. */
+export function assertImportableFile({name, size}) {
+  if (WORKBOOK_NAME_PATTERN.test(name ?? '')) {
+    throw new CsvFileError('workbook');
+  }
+  if (size > MAX_FILE_BYTES) {
+    throw new CsvFileError('tooLarge');
+  }
+  if (size === 0) {
+    throw new CsvFileError('noRows');
+  }
+}
+
+function decodeText(bytes) {
+  const hasSignature = signature =>
+    signature.every((byte, index) => bytes[index] === byte);
+  if (WORKBOOK_SIGNATURES.some(hasSignature)) {
+    throw new CsvFileError('workbook');
+  }
+  return Encoding.convert(bytes, {
+    // `convert` ignores a list of candidates.
+    from: Encoding.detect(bytes, ENCODINGS),
+    to: 'UNICODE',
+    type: 'string',
+  });
+}
+
+/** Returns the first `maxCount` rows that are not blank, numbered as a spreadsheet shows them. */
+function parseRows(text, delimiter, maxCount) {
+  const rows = [];
+  let rowNumber = 0;
+  Papa.parse(text, {
+    delimiter,
+    newline: '\n',
+    // The fast mode splits the whole text before the first step.
+    fastMode: false,
+    step({data, errors}, parser) {
+      rowNumber++;
+      const cells = data.map(cell => cell.trim());
+      if (cells.some(Boolean)) {
+        rows.push({rowNumber, cells, hasQuoteError: errors.length > 0});
+      }
+      if (rows.length === maxCount) {
+        parser.abort();
+      }
+    },
+  });
+  return rows;
+}
+
+function countKnownHeaders({cells}) {
+  return new Set(matchHeaders(cells).filter(Boolean)).size;
+}
+
+function hasDate({cells}) {
+  return cells.some(cell => parseDateCell(cell).date);
+}
+
+/**
+ * Returns the `delimiter` and the `headerIndex` of the row with the most known headers. Without
+ * one, the header is the row before the first date, and -1 when that date is in the first row.
+ */
+function findHeaderRow(text) {
+  const candidates = DELIMITERS.flatMap(delimiter =>
+    parseRows(text, delimiter, MAX_TITLE_ROW_COUNT + 1)
+      .map((row, index) => ({...row, delimiter, index}))
+      .filter(row => row.cells.length > 1),
+  );
+  const headerRow = maxBy(candidates, countKnownHeaders);
+  if (headerRow && countKnownHeaders(headerRow) > 1) {
+    return {delimiter: headerRow.delimiter, headerIndex: headerRow.index};
+  }
+  const firstDataRow = candidates.find(hasDate);
+  if (!firstDataRow) {
+    throw new CsvFileError('noRows');
+  }
+  return {
+    delimiter: firstDataRow.delimiter,
+    headerIndex: firstDataRow.index - 1,
+  };
+}
+
+/**
+ * Parses the `bytes` of a CSV file, or throws a CsvFileError. Returns `columns`, each
+ * `{header, sample}`, and the `rows` below the header, each `{rowNumber, cells}`.
+ */
+export function parseTable(bytes) {
+  // One file can mix line endings, and a note must not depend on them.
+  const text = decodeText(bytes).replace(/\r\n?/g, '\n');
+  const {delimiter, headerIndex} = findHeaderRow(text);
+  const firstRowIndex = headerIndex + 1;
+  const allRows = parseRows(text, delimiter, firstRowIndex + MAX_ROW_COUNT + 1);
+  const rows = allRows.slice(firstRowIndex);
+
+  // An unbalanced quote merges the rows that follow it into one cell.
+  const malformedRow = allRows.find(row => row.hasQuoteError);
+  if (malformedRow) {
+    throw new CsvFileError('unbalancedQuote', malformedRow.rowNumber);
+  }
+  if (rows.length > MAX_ROW_COUNT) {
+    throw new CsvFileError('tooManyRows');
+  }
+  if (rows.length === 0) {
+    throw new CsvFileError('noRows');
+  }
+
+  const headers = allRows[headerIndex]?.cells ?? rows[0].cells.map(() => '');
+  const columns = headers.map((header, index) => ({
+    header,
+    sample: rows.find(row => row.cells[index])?.cells[index] ?? '',
+  }));
+  return {columns, rows};
+}
