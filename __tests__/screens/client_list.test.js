@@ -39,7 +39,7 @@ it('reorders the list from the sort menu', async () => {
 it('shows the excerpt of a matching note', async () => {
   await launchApp({records});
 
-  await enterText('Search names and notes', 'かふぇ');
+  await enterText('Search names, dates and notes', 'かふぇ');
 
   expect(screen.getByTestId('client-row')).toHaveTextContent(
     /カフェを開きたい。/,

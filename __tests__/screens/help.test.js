@@ -10,7 +10,7 @@ import {launchApp, pressButton, pressElement} from '../support/app';
 async function openHelp() {
   await launchApp();
   await pressElement(screen.getByLabelText('Learn'));
-  await pressButton(/^Calculation method/);
+  await pressButton(/^Calculation help/);
 }
 
 it('names the method in use', async () => {

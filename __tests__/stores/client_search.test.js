@@ -37,6 +37,10 @@ it.each([
   ['かふぇ', ['沢田']],
   ['ＺＯＯＭ', ['沢田']],
   ['転職', ['髙橋']],
+  ['昭和61年9月20日', ['髙橋']],
+  ['S63.5.17', ['沢田', '渡邊']],
+  ['１９８６０９２０', ['髙橋']],
+  ['61/9/20', []],
   ['.*', []],
   ['null', []],
 ])('finds for %s the clients %j', async (query, expected) => {
@@ -67,4 +71,17 @@ it('reports an index that could not be built', async () => {
   await store.searchIndex.build();
 
   expect(store.searchIndex.status).toBe('failed');
+});
+
+it.each([
+  ['61/9/20', 'ambiguousYear'],
+  ['平成2年2月30日', 'impossibleDate'],
+  ['1999/9/9', null],
+  ['山田', null],
+])('gives the unmatched query %s the dateError %s', async (query, expected) => {
+  const {store} = await launchStore({records});
+
+  store.clientSearch.setQuery(query);
+
+  expect(store.clientSearch.dateError).toBe(expected);
 });

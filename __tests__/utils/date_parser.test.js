@@ -90,7 +90,7 @@ it.each([
   ['明治32年12月31日', 'dateOutOfRange'],
   ['2101-01-01', 'dateOutOfRange'],
   ['58/8/21', 'ambiguousYear'],
-  ['830821', 'ambiguousYear'],
+  ['830821', 'unreadableDate'],
   ['21-Aug-83', 'ambiguousYear'],
   ['3/4/1983', 'ambiguousDate'],
   ['1984年（昭和58年）8月21日', 'yearMismatch'],

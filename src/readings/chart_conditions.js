@@ -1,9 +1,13 @@
 // Describes how a chart was calculated. `t` is the i18next translator.
+import {isEqual} from 'es-toolkit/predicate/isEqual';
 import {
   BOUNDARY_MARGIN_MINUTES,
   findBoundaryNotices,
 } from '../bazi/boundary_notices';
-import {CALCULATION_METHOD_OPTIONS} from '../bazi/calculation_method';
+import {
+  CALCULATION_METHOD_OPTIONS,
+  DEFAULT_CALCULATION_METHOD,
+} from '../bazi/calculation_method';
 import {
   formatJstInstant,
   formatPlaceName,
@@ -11,6 +15,19 @@ import {
   joinParts,
 } from '../locales/formatters';
 import {toDateString, toJstWallTime, toTimeString} from '../utils/dates';
+
+export function isDefaultMethod(calculationMethod) {
+  return isEqual(calculationMethod, DEFAULT_CALCULATION_METHOD);
+}
+
+/** Says in a word whether any setting of `calculationMethod` differs from its default. */
+export function describeMethodStatus(t, calculationMethod) {
+  return t(
+    isDefaultMethod(calculationMethod)
+      ? 'method.status.default'
+      : 'method.status.custom',
+  );
+}
 
 /** Returns `{label, value}` for each setting of `calculationMethod`. */
 export function describeCalculationMethod(t, calculationMethod) {
@@ -23,6 +40,13 @@ export function describeCalculationMethod(t, calculationMethod) {
 /** Returns the term entry in force at birth, such as 立夏 5月5日 16:02. */
 export function describeTermEntry(t, {termEntry}) {
   return `${t(`terms.solarTerm.${termEntry.index}`)} ${formatJstInstant(t, termEntry.instantUtc, 'monthDayTime')}`;
+}
+
+/** Names the time that describeSolarTime returns: true solar, local mean or standard time. */
+export function describeSolarTimeLabel(t, {calculationMethod}) {
+  return t('board.solarTime.label', {
+    context: calculationMethod.timeCorrection,
+  });
 }
 
 /** Returns the corrected time, and says so when it falls on another date than the birth date. */
@@ -41,7 +65,12 @@ export function describeSolarTime(t, {solarTime, birthDate}) {
 }
 
 /** Returns the parts of the time correction for the birthplace of `client`. */
-export function describeTimeCorrection(t, {solarTime, longitude}, client) {
+export function describeTimeCorrection(t, chart, client) {
+  const {solarTime, longitude} = chart;
+  const {timeCorrection} = chart.calculationMethod;
+  if (timeCorrection === 'none') {
+    return t('board.solarTime.uncorrected');
+  }
   return joinParts(t, [
     t('board.solarTime.longitude', {
       place: formatPlaceName(
@@ -51,9 +80,10 @@ export function describeTimeCorrection(t, {solarTime, longitude}, client) {
       longitude: longitude.toFixed(2),
       minutes: formatSignedMinutes(t, solarTime.longitudeMinutes, 1),
     }),
-    t('board.solarTime.equationOfTime', {
-      minutes: formatSignedMinutes(t, solarTime.equationOfTimeMinutes, 1),
-    }),
+    timeCorrection === 'trueSolar' &&
+      t('board.solarTime.equationOfTime', {
+        minutes: formatSignedMinutes(t, solarTime.equationOfTimeMinutes, 1),
+      }),
   ]);
 }
 

@@ -1,4 +1,5 @@
 import {getRoot, types} from 'mobx-state-tree';
+import {analyzeBirthDate} from '../utils/date_parser';
 import {foldText} from '../utils/text_folding';
 
 /** The search box of the client list. */
@@ -7,6 +8,18 @@ const ClientSearch = types
   .views(self => ({
     get foldedQuery() {
       return foldText(self.query);
+    },
+
+    /** The query read as a birth date: `{date}` or `{error}`. */
+    get dateQuery() {
+      return analyzeBirthDate(self.query);
+    },
+
+    /** Why a query in the form of a date found nobody, as a key under `validation`, or null. */
+    get dateError() {
+      const {error = null} = self.dateQuery;
+      const hasDateForm = error !== 'required' && error !== 'unreadableDate';
+      return hasDateForm && self.results.length === 0 ? error : null;
     },
 
     /** The matching clients in list order. `matchedEntry` is set when only a text matched. */
@@ -18,10 +31,14 @@ const ClientSearch = types
       }
 
       const {matchesName} = clients;
+      const {date} = self.dateQuery;
       const findEntry = searchIndex.createMatcher(foldedQuery);
       return clients.sorted
         .map(client => {
-          if (matchesName(client.id, foldedQuery)) {
+          if (
+            client.birthDate === date ||
+            matchesName(client.id, foldedQuery)
+          ) {
             return {client};
           }
           const matchedEntry = findEntry(client.id);

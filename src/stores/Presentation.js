@@ -1,5 +1,25 @@
-import {types} from 'mobx-state-tree';
+import {getRoot, types} from 'mobx-state-tree';
 
-const Presentation = types.model('Presentation').actions(() => ({}));
+/** Presentation mode, in which the client `clientId` looks at their own workspace. */
+const Presentation = types
+  .model('Presentation', {clientId: types.maybeNull(types.string)})
+  .views(self => ({
+    get isActive() {
+      return self.clientId !== null;
+    },
+  }))
+  .actions(self => ({
+    start(clientId) {
+      const workspace = getRoot(self).workspaces.get(clientId);
+      if (workspace.activeTabId === 'notes') {
+        workspace.selectTab('board');
+      }
+      self.clientId = clientId;
+    },
+
+    end() {
+      self.clientId = null;
+    },
+  }));
 
 export default Presentation;

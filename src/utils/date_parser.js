@@ -98,7 +98,7 @@ const NOTATIONS = [
   // 1983/8/21, 1983年8月21日
   [`(\\d{4}|\\d{1,2})${YEAR_END}${MONTH_AND_DAY}`, resolveDate],
   // 19830821
-  ['(\\d{4}|\\d\\d)(\\d\\d)(\\d\\d)', resolveDate],
+  ['(\\d{4})(\\d\\d)(\\d\\d)', resolveDate],
   // Aug 21, 1983
   [
     `${MONTH_NAME} ?${ORDINAL_DAY} (\\d{4}|\\d\\d)`,
@@ -161,4 +161,9 @@ export function analyzeBirthDate(text) {
 /** Returns the date in `text` as 'YYYY-MM-DD', or null when analyzeBirthDate refuses it. */
 export function parseBirthDate(text) {
   return analyzeBirthDate(text).date ?? null;
+}
+
+/** Returns `date` ('YYYY-MM-DD') as the text of a date input, such as 1983/08/21. */
+export function formatDateInput(date) {
+  return date.replaceAll('-', '/');
 }

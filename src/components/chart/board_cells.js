@@ -10,6 +10,10 @@ import Badge from '../text/badge';
 import {createThemedStyles} from '../themed_styles';
 import CharacterTile, {CaptionedTile} from './character_tile';
 
+// Shares of the pillar's tile size, so that three hidden stems are narrower than the tile above.
+const ACTIVE_STEM_SIZE_RATIO = 0.42;
+const INACTIVE_STEM_SIZE_RATIO = 0.23;
+
 /** A TermButton that fills its cell. Cells touch, so a hit slop would take a neighbour's taps. */
 export function TermCell(buttonProps) {
   const styles = useStyles();
@@ -72,7 +76,7 @@ export function PillarCell({pillar, tileSize, isExpanded, onPress}) {
   );
 }
 
-export function HiddenStemsCell({pillar}) {
+export function HiddenStemsCell({pillar, tileSize}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const stems = pillar.hiddenStems.map(part => part.stem);
@@ -86,14 +90,21 @@ export function HiddenStemsCell({pillar}) {
       <Row style={styles.hiddenStems}>
         {stems.map(stem =>
           stem === pillar.activeHiddenStem ? (
-            <CharacterTile key={stem} character={stem} size={24} />
+            <CharacterTile
+              key={stem}
+              character={stem}
+              size={Math.round(tileSize * ACTIVE_STEM_SIZE_RATIO)}
+            />
           ) : (
             <AppText
               key={stem}
               variant="footnote"
               color="textSecondary"
               isSerif
-              allowFontScaling={false}>
+              allowFontScaling={false}
+              style={{
+                fontSize: Math.floor(tileSize * INACTIVE_STEM_SIZE_RATIO),
+              }}>
               {stem}
             </AppText>
           ),

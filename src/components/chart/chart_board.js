@@ -105,7 +105,7 @@ export default function ChartBoard({chart, expandedPosition, onPressPillar}) {
       {!expandedPosition && (
         <>
           {renderPillarRow('hiddenStems', pillar => (
-            <HiddenStemsCell pillar={pillar} />
+            <HiddenStemsCell pillar={pillar} tileSize={tileSize} />
           ))}
           {renderPillarRow('tenGod', pillar => (
             <TenGodCell tenGod={pillar.branchTenGod} />

@@ -5,28 +5,29 @@ import {useNativeComponents} from '../app_context';
 import {PickerRow} from './field_frame';
 
 /**
- * A date or time field with a wheel. `mode` is 'date' or 'time'. While the field is unset, the
- * wheel starts at `initialValue`.
+ * A form row that opens a wheel. `mode` is 'date' or 'time'. While `value` is null, the wheel
+ * starts at `initialValue`.
  */
-export default function DateTimeField({
-  name,
+export function DateTimeRow({
   label,
   mode,
+  value,
   initialValue,
   formatValue = String,
   placeholder,
   disabledText,
+  error,
+  onChange,
 }) {
   const {DateTimePicker} = useNativeComponents();
-  const {field, fieldState} = useController({name});
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
       <PickerRow
         label={label}
-        valueText={disabledText ?? (field.value && formatValue(field.value))}
+        valueText={disabledText ?? (value && formatValue(value))}
         placeholder={placeholder}
-        error={fieldState.error}
+        error={error}
         disabled={Boolean(disabledText)}
         onPress={() => {
           Keyboard.dismiss();
@@ -37,10 +38,23 @@ export default function DateTimeField({
         label={label}
         mode={mode}
         isOpen={isOpen}
-        value={field.value ?? initialValue}
-        onChange={field.onChange}
+        value={value ?? initialValue}
+        onChange={onChange}
         onClose={() => setIsOpen(false)}
       />
     </>
+  );
+}
+
+/** A DateTimeRow for the form value `name`. */
+export default function DateTimeField({name, ...rowProps}) {
+  const {field, fieldState} = useController({name});
+  return (
+    <DateTimeRow
+      value={field.value}
+      error={fieldState.error}
+      onChange={field.onChange}
+      {...rowProps}
+    />
   );
 }

@@ -67,13 +67,15 @@ export function PickerRow({
         aria-expanded={isOpen}
         style={styles.row}
         {...touchableProps}>
-        <FieldLabel label={label} />
-        <AppText
-          color={valueText ? 'text' : 'textSecondary'}
-          align="right"
-          style={styles.pickedValue}>
-          {text}
-        </AppText>
+        <View style={styles.labelAndValue}>
+          <FieldLabel label={label} />
+          <AppText
+            color={valueText ? 'text' : 'textSecondary'}
+            align="right"
+            style={styles.pickedValue}>
+            {text}
+          </AppText>
+        </View>
         <Icon name={isOpen ? 'chevronDown' : 'chevronRight'} size={16} />
       </Touchable>
       <FieldError error={error} />
@@ -92,6 +94,15 @@ const styles = StyleSheet.create({
   },
   label: {maxWidth: '60%', flexShrink: 1},
   value: {flex: 1},
-  pickedValue: {flex: 1, paddingVertical: SPACING.xs},
+  // A value that does not fit beside its label moves beneath it whole.
+  labelAndValue: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+    paddingVertical: SPACING.sm,
+  },
+  pickedValue: {flexGrow: 1, flexShrink: 1},
   error: {paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md},
 });

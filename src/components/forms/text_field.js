@@ -3,20 +3,26 @@ import {StyleSheet} from 'react-native';
 import AppTextInput from '../controls/app_text_input';
 import {FieldRow} from './field_frame';
 
-/** A one-line text field. `maxLength` only appears in the error message. */
-export default function TextField({name, label, maxLength, ...inputProps}) {
+/** A form row with a one-line input. `maxLength` only appears in the error message. */
+export function TextRow({label, error, maxLength, ...inputProps}) {
+  return (
+    <FieldRow label={label} error={error} maxLength={maxLength}>
+      <AppTextInput label={label} style={styles.input} {...inputProps} />
+    </FieldRow>
+  );
+}
+
+/** A TextRow for the form value `name`. */
+export default function TextField({name, ...rowProps}) {
   const {field, fieldState} = useController({name});
   return (
-    <FieldRow label={label} error={fieldState.error} maxLength={maxLength}>
-      <AppTextInput
-        ref={field.ref}
-        label={label}
-        initialText={field.value}
-        onChangeText={field.onChange}
-        style={styles.input}
-        {...inputProps}
-      />
-    </FieldRow>
+    <TextRow
+      ref={field.ref}
+      initialText={field.value}
+      error={fieldState.error}
+      onChangeText={field.onChange}
+      {...rowProps}
+    />
   );
 }
 

@@ -34,6 +34,9 @@ export default {
   termDay: 'Day {{dayCount}}',
   solarTime: {
     label: 'True solar time',
+    label_longitude: 'Local mean time',
+    label_none: 'Standard time',
+    uncorrected: 'Japan Standard Time, with no correction',
     notApplied: 'not applied',
     unknownTime: 'The birth time is unknown, so three pillars are read',
     previousDay: '{{time}} the day before',

@@ -7,7 +7,7 @@ export default {
   count_other: '{{count}} clients',
   neverRead: 'No reading',
   lastReading: 'Last reading {{date}}',
-  search: 'Search names and notes',
+  search: 'Search names, dates and notes',
   searchBuilding:
     'Still preparing notes and history for search. More results may follow.',
   searchFailed:
@@ -46,6 +46,7 @@ export default {
     familyNameKana: 'Family name in kana (optional)',
     sex: 'Sex',
     birthDate: 'Birth date',
+    birthDateText: 'Or type it',
     birthTime: 'Birth time',
     isBirthTimeUnknown: 'Time unknown',
     prefectureCode: 'Prefecture',
@@ -56,6 +57,7 @@ export default {
     familyName: 'e.g. 山田',
     givenName: 'e.g. 花子',
     familyNameKana: 'e.g. やまだ',
+    birthDateText: 'e.g. 19830821, S58.8.21',
     addressDetail: 'e.g. 1-2 Honcho',
   },
   sex: {female: 'Female', male: 'Male'},
@@ -64,6 +66,6 @@ export default {
   prefectureFirst: 'Prefecture first',
   preview: {
     title: 'Chart preview',
-    incomplete: 'Choose a birth date and a prefecture to see the pillars here.',
+    incomplete: 'Enter a birth date and a prefecture to see the pillars here.',
   },
 };

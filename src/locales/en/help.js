@@ -1,5 +1,5 @@
 export default {
-  title: 'Calculation method',
+  title: 'Calculation help',
   introduction:
     'The tables here are traditional. The strength weights, period scores and bond-year points are this app’s own, and results may differ from those of other schools.',
   methodInUse: 'Method in use',
@@ -33,7 +33,7 @@ export default {
   },
   boundaries: {
     title: 'Where pillars change',
-    summary: 'Term entries, midnight and the 子 hour',
+    summary: 'Term entries, the date and the 子 hour',
     yearAndMonth:
       'The year changes at Start of Spring and the month at each of the twelve month-opening terms. Entries are taken to the nearest minute, and a birth in that minute belongs to the new month. A time correction moves the birth and the entry alike, so it never changes the year or month.',
     dayAndHour:
@@ -43,9 +43,11 @@ export default {
   },
   hiddenStems: {
     title: 'Hidden stems',
-    summary: 'The table, by days from the term entry',
+    summary: 'The stems within each branch',
     dayRange: '{{firstDay}}–{{lastDay}}',
     openDayRange: '{{firstDay}} on',
+    mainOnlyUsage:
+      'A branch takes the ten god of its main stem, in the chart and in every luck period, year, month and day.',
     usage:
       'Days are counted in Japan Standard Time, and the one count serves all four branches. A natal branch takes the ten god of its active stem. The branch of a luck period, year, month or day is read by its main stem.',
   },

@@ -1,5 +1,13 @@
 export default {
-  title: 'Calculation settings',
+  title: 'Calculation method',
+  open: 'Match your school',
+  introduction:
+    'Schools differ on these four points. A change applies at once to every client’s chart, readings and report.',
+  status: {default: 'Default', custom: 'Customised'},
+  defaultOption: '{{name}} (default)',
+  settingLine: '{{label}}: {{value}}',
+  reset: 'Reset to defaults',
+  resetDone: 'Calculation method reset',
   settings: {
     timeCorrection: {
       label: 'Time correction',

@@ -34,6 +34,9 @@ export default {
   termDay: '{{dayCount}}日目',
   solarTime: {
     label: '真太陽時',
+    label_longitude: '地方平均時',
+    label_none: '日本標準時',
+    uncorrected: '経度と均時差の補正はしていません',
     notApplied: '補正なし',
     unknownTime: '出生時刻が不明のため、三柱でみています',
     previousDay: '前日 {{time}}',
@@ -57,8 +60,8 @@ export default {
     nearHourChange:
       '時柱の変わり目の前後{{marginMinutes}}分以内の生まれです。時刻がわずかに違うと {{pillars}} になります。',
     skippedHour:
-      '夏時間の開始で、時計が飛ばした時間帯です。日本標準時として計算しています。',
+      '夏時間の開始により、存在しなかった時刻です。日本標準時として計算しています。',
     repeatedHour:
-      '夏時間の終了で、時計が二度刻んだ時間帯です。日本標準時（二度目）として計算しています。一度目なら60分早くなります。',
+      '夏時間の終了により、同じ時刻が2回あった時間帯です。日本標準時（二度目）として計算しています。一度目なら60分早くなります。',
   },
 };

@@ -6,7 +6,7 @@ export default {
   count: '{{count}}名',
   neverRead: '未鑑定',
   lastReading: '最終鑑定 {{date}}',
-  search: '名前・よみ・メモを検索',
+  search: '名前・生年月日・メモを検索',
   searchBuilding:
     'メモと履歴の検索を準備しています。結果はこのあと増えることがあります。',
   searchFailed:
@@ -38,6 +38,7 @@ export default {
     familyNameKana: '姓のよみ（任意）',
     sex: '性別',
     birthDate: '生年月日',
+    birthDateText: '直接入力',
     birthTime: '出生時刻',
     isBirthTimeUnknown: '時刻がわからない',
     prefectureCode: '都道府県',
@@ -48,6 +49,7 @@ export default {
     familyName: '例：山田',
     givenName: '例：花子',
     familyNameKana: '例：やまだ',
+    birthDateText: '例：S58.8.21、19830821',
     addressDetail: '例：本町1-2',
   },
   sex: {female: '女性', male: '男性'},
@@ -56,6 +58,6 @@ export default {
   prefectureFirst: '先に都道府県を選択',
   preview: {
     title: 'この内容の命式',
-    incomplete: '生年月日と都道府県を選ぶと、ここに命式が出ます。',
+    incomplete: '生年月日と都道府県を入れると、ここに命式が出ます。',
   },
 };

@@ -1,5 +1,5 @@
 export default {
-  title: '計算方法',
+  title: '計算方法の解説',
   introduction:
     '蔵干や十二運などの表は伝統的なものです。身強・身弱の配点、運勢の点数、縁が動く年の点数はこのアプリ独自のもので、結果はほかの流派と異なることがあります。',
   methodInUse: '現在の計算方法',
@@ -43,9 +43,11 @@ export default {
   },
   hiddenStems: {
     title: '蔵干',
-    summary: '節入りからの日数と蔵干表',
+    summary: '地支に含まれる干の表',
     dayRange: '{{firstDay}}–{{lastDay}}日',
     openDayRange: '{{firstDay}}日–',
+    mainOnlyUsage:
+      '命式でも、大運・年運・月運・日運でも、地支の通変星は本気から出します。',
     usage:
       '日数は日本標準時の日付で数え、四つの地支すべてに同じ日数を使います。命式の地支の通変星は、選ばれた蔵干から出します。大運・年運・月運・日運の地支は本気でみます。',
   },

@@ -1,5 +1,13 @@
 export default {
-  title: '計算方法の設定',
+  title: '計算方法',
+  open: '流派に合わせる',
+  introduction:
+    '次の四つは流派によって異なります。変更は、すべての顧客の命式・鑑定文・鑑定書にすぐ反映されます。',
+  status: {default: '標準', custom: '変更あり'},
+  defaultOption: '{{name}}（標準）',
+  settingLine: '{{label}}：{{value}}',
+  reset: '標準に戻す',
+  resetDone: '計算方法を標準に戻しました',
   settings: {
     timeCorrection: {
       label: '時刻の補正',

@@ -1,3 +1,4 @@
+import {observer} from 'mobx-react';
 import {useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -9,15 +10,18 @@ import {BirthSection, BirthplaceSection, NameSection} from './client_sections';
 import PillarPreview from './pillar_preview';
 
 /** Edits the client `route.params.clientId`, or adds a client when there is none. */
-export default function ClientEditor({route, navigation}) {
+export default observer(function ClientEditor({route, navigation}) {
   const {t} = useTranslation();
-  const {clients} = useStore();
+  const {clients, presentation} = useStore();
   const {deleteClient} = useClientActions();
   const [client] = useState(() => clients.getClient(route.params.clientId));
   const form = useForm({
     defaultValues: toFormValues(client),
     resolver: resolveClientForm,
   });
+
+  // Some tabs link here during a presentation, and deleting would return to the client list.
+  const canDelete = client && !presentation.isActive;
 
   // popTo returns to the workspace beneath the editor, or replaces the editor with a new one.
   const openWorkspace = savedClient =>
@@ -33,7 +37,7 @@ export default function ClientEditor({route, navigation}) {
       }
       onSaved={route.params.returnsToCaller ? undefined : openWorkspace}
       deleteLabel={t('clients.delete')}
-      onDelete={client && (() => deleteClient(client))}
+      onDelete={canDelete && (() => deleteClient(client))}
       onDeleted={() => navigation.popTo('Tabs')}>
       <NameSection />
       <BirthSection />
@@ -41,4 +45,4 @@ export default function ClientEditor({route, navigation}) {
       <PillarPreview />
     </EditorForm>
   );
-}
+});

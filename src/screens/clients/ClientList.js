@@ -1,5 +1,6 @@
+import {useFocusEffect} from '@react-navigation/native';
 import {observer} from 'mobx-react';
-import {useEffect, useRef} from 'react';
+import {useCallback, useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useStore} from '../../components/app_context';
@@ -41,13 +42,13 @@ const SearchIndexBanner = observer(function SearchIndexBanner() {
   );
 });
 
-export default observer(function ClientList() {
+const SearchableClients = observer(function SearchableClients() {
   const {t} = useTranslation();
   const {clients, clientSearch, preferences} = useStore();
   const {openClient, editClient, deleteClient} = useClientActions();
   const {paddingHorizontal} = usePagePadding();
   const listRef = useRef(null);
-  const {foldedQuery, results} = clientSearch;
+  const {foldedQuery, results, dateError} = clientSearch;
   const {clientSortOrder} = preferences;
 
   useEffect(() => {
@@ -73,6 +74,7 @@ export default observer(function ClientList() {
         />
         <UnreadableRecordsBanner />
         {foldedQuery !== '' && <SearchIndexBanner />}
+        {dateError && <Banner message={t(`validation.${dateError}`)} />}
         <Row justify="space-between" style={styles.summary}>
           <AppText variant="caption" color="textSecondary" aria-live="polite">
             {t('clients.count', {count: results.length})}
@@ -100,6 +102,21 @@ export default observer(function ClientList() {
       />
     </>
   );
+});
+
+export default observer(function ClientList({navigation}) {
+  const {isActive: isPresenting, clientId} = useStore().presentation;
+
+  // Android can remount the app, which restarts navigation here in the middle of a presentation.
+  useFocusEffect(
+    useCallback(() => {
+      if (isPresenting) {
+        navigation.navigate('Workspace', {clientId});
+      }
+    }, [navigation, isPresenting, clientId]),
+  );
+
+  return !isPresenting && <SearchableClients />;
 });
 
 const styles = StyleSheet.create({

@@ -5,6 +5,7 @@ import OptionField from '../../components/forms/option_field';
 import SegmentedField from '../../components/forms/segmented_field';
 import SwitchRow from '../../components/forms/switch_row';
 import TextField from '../../components/forms/text_field';
+import TypedDateField from '../../components/forms/typed_date_field';
 import {CardList} from '../../components/layout/card';
 import Section from '../../components/layout/section';
 import {formatBirthDate, formatPlaceName} from '../../locales/formatters';
@@ -69,9 +70,10 @@ export function BirthSection() {
   return (
     <Section title={t('clients.sections.birth')}>
       <CardList>
-        <DateTimeField
+        <TypedDateField
           {...getFieldProps(t, 'birthDate')}
-          mode="date"
+          inputLabel={t('clients.fields.birthDateText')}
+          inputPlaceholder={t('clients.placeholders.birthDateText')}
           initialValue={INITIAL_WHEEL_DATE}
           formatValue={date => formatBirthDate(t, date)}
         />

@@ -1,3 +1,4 @@
+import {observer} from 'mobx-react';
 import {useContext, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
@@ -12,6 +13,7 @@ import ScrollPage from '../../components/layout/scroll_page';
 import Section from '../../components/layout/section';
 import EmptyState from '../../components/status/empty_state';
 import AppText from '../../components/text/app_text';
+import PresentationCrash from './presentation_crash';
 
 /** An unmounting workspace saves today's note, unless it is over the length limit. */
 function listOversizedNotes(store, label) {
@@ -20,17 +22,9 @@ function listOversizedNotes(store, label) {
     .map(workspace => ({label, text: workspace.noteDraft.text}));
 }
 
-/** The root error boundary's screen. `resetErrorBoundary` remounts the app on the same store. */
-export default function CrashRecovery({resetErrorBoundary}) {
+function RecoveryOptions({unsavedEntries, onReturn}) {
   const {t} = useTranslation();
-  const store = useStore();
   const {dialog} = useServices();
-  const fieldEntries = useContext(RecoverableTextContext);
-  // The first render precedes the unmounting of the failed screens, so their text is still there.
-  const [unsavedEntries] = useState(() => [
-    ...fieldEntries,
-    ...listOversizedNotes(store, t('notes.editorLabel')),
-  ]);
   const hasUnsavedText = unsavedEntries.length > 0;
 
   const confirmDiscard = () =>
@@ -44,44 +38,67 @@ export default function CrashRecovery({resetErrorBoundary}) {
 
   async function handleReturn() {
     if (!hasUnsavedText || (await confirmDiscard())) {
-      resetErrorBoundary();
+      onReturn();
     }
   }
+
+  return (
+    <>
+      <EmptyState
+        icon="warning"
+        title={t('crash.title')}
+        message={t(hasUnsavedText ? 'crash.unsavedMessage' : 'crash.message')}>
+        <Button label={t('crash.returnToStart')} onPress={handleReturn} />
+        {!hasUnsavedText && (
+          <AppText variant="caption" color="textSecondary" align="center">
+            {t('crash.hint')}
+          </AppText>
+        )}
+      </EmptyState>
+      {unsavedEntries.map(({label, text}, index) => (
+        <Section key={index} title={label}>
+          <Card>
+            {/* An input, because iOS cannot select part of a Text. */}
+            <AppTextInput
+              multiline
+              label={label}
+              initialText={text}
+              showSoftInputOnFocus={false}
+            />
+          </Card>
+        </Section>
+      ))}
+    </>
+  );
+}
+
+/** The root error boundary's screen. `resetErrorBoundary` remounts the app on the same store. */
+export default observer(function CrashRecovery({resetErrorBoundary}) {
+  const {t} = useTranslation();
+  const store = useStore();
+  const fieldEntries = useContext(RecoverableTextContext);
+  // The first render precedes the unmounting of the failed screens, so their text is still there.
+  const [unsavedEntries] = useState(() => [
+    ...fieldEntries,
+    ...listOversizedNotes(store, t('notes.editorLabel')),
+  ]);
 
   return (
     <SafeAreaView edges={['top']} style={styles.screen}>
       <ScreenFrame>
         <ScrollPage>
-          <EmptyState
-            icon="warning"
-            title={t('crash.title')}
-            message={t(
-              hasUnsavedText ? 'crash.unsavedMessage' : 'crash.message',
-            )}>
-            <Button label={t('crash.returnToStart')} onPress={handleReturn} />
-            {!hasUnsavedText && (
-              <AppText variant="caption" color="textSecondary" align="center">
-                {t('crash.hint')}
-              </AppText>
-            )}
-          </EmptyState>
-          {unsavedEntries.map(({label, text}, index) => (
-            <Section key={index} title={label}>
-              <Card>
-                {/* An input, because iOS cannot select part of a Text. */}
-                <AppTextInput
-                  multiline
-                  label={label}
-                  initialText={text}
-                  showSoftInputOnFocus={false}
-                />
-              </Card>
-            </Section>
-          ))}
+          {store.presentation.isActive ? (
+            <PresentationCrash />
+          ) : (
+            <RecoveryOptions
+              unsavedEntries={unsavedEntries}
+              onReturn={resetErrorBoundary}
+            />
+          )}
         </ScrollPage>
       </ScreenFrame>
     </SafeAreaView>
   );
-}
+});
 
 const styles = StyleSheet.create({screen: {flex: 1}});

@@ -2,11 +2,13 @@ import {observer} from 'mobx-react';
 import {useTranslation} from 'react-i18next';
 import {useStore} from '../../components/app_context';
 import FactRow from '../../components/cells/fact_row';
+import LinkRow from '../../components/cells/link_row';
 import {rowStyles} from '../../components/cells/row_styles';
 import {CardList} from '../../components/layout/card';
 import ScrollPage from '../../components/layout/scroll_page';
 import Section from '../../components/layout/section';
 import AppText from '../../components/text/app_text';
+import {describeCalculationMethod} from '../../readings/chart_conditions';
 import {
   HiddenStemsHelp,
   LifeStagesHelp,
@@ -24,23 +26,26 @@ import {
   TimeHelp,
 } from './help_sections/time_help';
 
-export default observer(function Help() {
+export default observer(function Help({navigation}) {
   const {t} = useTranslation();
-  const method = {...useStore().calculationMethod};
+  const method = useStore().calculationMethod;
   return (
     <ScrollPage>
       <AppText variant="reading">{t('help.introduction')}</AppText>
       <Section title={t('help.methodInUse')}>
         <CardList>
-          {Object.entries(method).map(([setting, value]) => (
-            <FactRow
-              key={setting}
-              label={t(`method.settings.${setting}.label`)}>
+          {describeCalculationMethod(t, method).map(({label, value}) => (
+            <FactRow key={label} label={label}>
               <AppText align="right" style={rowStyles.fill}>
-                {t(`method.settings.${setting}.${value}.name`)}
+                {value}
               </AppText>
             </FactRow>
           ))}
+          <LinkRow
+            icon="method"
+            label={t('method.open')}
+            onPress={() => navigation.navigate('CalculationMethod')}
+          />
         </CardList>
       </Section>
       <HelpCard name="time">

@@ -2,6 +2,7 @@ import {observer} from 'mobx-react';
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useStore} from '../../components/app_context';
+import FactRow from '../../components/cells/fact_row';
 import {rowStyles} from '../../components/cells/row_styles';
 import ChartPairPage from '../../components/chart_pair/chart_pair_page';
 import TooFewClients from '../../components/chart_pair/too_few_clients';
@@ -41,11 +42,19 @@ const CompatibilityReading = observer(function CompatibilityReading({
       names={names}
       header={
         <CardList>
-          <PickerRow
-            label={t('compatibility.partner')}
-            valueText={formatFullName(partner)}
-            onPress={onOpenPicker}
-          />
+          {onOpenPicker ? (
+            <PickerRow
+              label={t('compatibility.partner')}
+              valueText={formatFullName(partner)}
+              onPress={onOpenPicker}
+            />
+          ) : (
+            <FactRow label={t('compatibility.partner')}>
+              <AppText align="right" style={rowStyles.fill}>
+                {formatFullName(partner)}
+              </AppText>
+            </FactRow>
+          )}
           <AppText
             variant="title"
             role="heading"
@@ -80,7 +89,30 @@ function NoPartner({onOpenPicker}) {
   );
 }
 
-export default observer(function CompatibilityTab({workspace, client, chart}) {
+/** Shows a partner who is already chosen, and offers no way to any other client. */
+function PresentedCompatibility({client, chart, partner}) {
+  const {t} = useTranslation();
+  if (partner) {
+    return (
+      <CompatibilityReading client={client} chart={chart} partner={partner} />
+    );
+  }
+  return (
+    <ScrollPage>
+      <EmptyState
+        icon="clients"
+        title={t('presentation.noPartner.title')}
+        message={t('presentation.noPartner.message')}
+      />
+    </ScrollPage>
+  );
+}
+
+const CompatibilityWithPicker = observer(function CompatibilityWithPicker({
+  workspace,
+  client,
+  chart,
+}) {
   const {t} = useTranslation();
   const {clients, subscription} = useStore();
   const sheetRef = useRef(null);
@@ -118,5 +150,22 @@ export default observer(function CompatibilityTab({workspace, client, chart}) {
         onSelect={workspace.selectPartner}
       />
     </>
+  );
+});
+
+export default observer(function CompatibilityTab({workspace, client, chart}) {
+  const {presentation} = useStore();
+  return presentation.isActive ? (
+    <PresentedCompatibility
+      client={client}
+      chart={chart}
+      partner={workspace.partner}
+    />
+  ) : (
+    <CompatibilityWithPicker
+      workspace={workspace}
+      client={client}
+      chart={chart}
+    />
   );
 });

@@ -12,12 +12,13 @@ import ScoreBreakdown from './periods/score_breakdown';
 
 export default observer(function TodayTab({workspace, chart}) {
   const {t} = useTranslation();
-  const {today, termEntry} = useStore().calendar;
+  const {calendar, presentation} = useStore();
+  const {today, termEntry} = calendar;
   const reading = buildDayReading(chart, today);
   return (
     <ScrollPage>
       <DayCard dayMaster={chart.dayMaster} reading={reading} />
-      <LastReadingCard workspace={workspace} />
+      {!presentation.isActive && <LastReadingCard workspace={workspace} />}
       <CurrentPeriodsCard chart={chart} today={today} termEntry={termEntry} />
       <Card>
         <SectionHeading title={t('today.scoresTitle')} />

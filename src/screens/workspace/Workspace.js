@@ -7,6 +7,8 @@ import ClientTitle from '../../components/header/client_title';
 import useDiscardGuard from '../../components/hooks/use_discard_guard';
 import LoadStatus from '../../components/status/load_status';
 import PaidFeature from '../../components/subscription/paid_feature';
+import PresentationBar from './presentation/presentation_bar';
+import usePresentationGuard from './presentation/use_presentation_guard';
 import TabStrip from './tab_strip';
 import {WORKSPACE_TABS} from './tabs';
 import WorkspaceMenu from './workspace_menu';
@@ -24,25 +26,31 @@ const WorkspacePages = observer(function WorkspacePages({
   workspace,
   client,
   chart,
+  isPresenting,
 }) {
   const {t} = useTranslation();
   const {Pager} = useNativeComponents();
   const {activeTabId} = workspace;
-  useDiscardGuard(workspace.noteDraft.isTooLong, t('notes.leaveTooLong'));
+  const tabs = WORKSPACE_TABS.filter(tab => !(isPresenting && tab.isPrivate));
+  // A confirmed discard would bypass the presentation guard.
+  useDiscardGuard(
+    workspace.noteDraft.isTooLong && !isPresenting,
+    t('notes.leaveTooLong'),
+  );
 
   return (
     <>
       <TabStrip
-        tabs={WORKSPACE_TABS}
+        tabs={tabs}
         activeTabId={activeTabId}
         onSelectTab={workspace.selectTab}
       />
       <Pager
-        pageIndex={WORKSPACE_TABS.findIndex(tab => tab.id === activeTabId)}
-        onPageChange={pageIndex =>
-          workspace.selectTab(WORKSPACE_TABS[pageIndex].id)
-        }>
-        {WORKSPACE_TABS.map(tab => (
+        // The native pager maps its events by index, so a new set of pages needs a new pager.
+        key={tabs.length}
+        pageIndex={tabs.findIndex(tab => tab.id === activeTabId)}
+        onPageChange={pageIndex => workspace.selectTab(tabs[pageIndex].id)}>
+        {tabs.map(tab => (
           <View
             key={tab.id}
             aria-hidden={tab.id !== activeTabId}
@@ -67,6 +75,8 @@ export default observer(function Workspace({route, navigation}) {
   const store = useStore();
   const client = store.clients.getClient(clientId);
   const workspace = store.workspaces.get(clientId);
+  const isPresenting = store.presentation.isActive;
+  usePresentationGuard(isPresenting);
 
   useEffect(() => {
     store.openWorkspace(clientId);
@@ -87,20 +97,23 @@ export default observer(function Workspace({route, navigation}) {
     }
   }, [navigation, client]);
 
-  if (workspace?.status !== 'ready') {
-    return (
-      <LoadStatus
-        hasFailed={workspace?.status === 'failed'}
-        onRetry={() => workspace.load()}
-      />
-    );
-  }
   return (
-    <WorkspacePages
-      workspace={workspace}
-      client={client}
-      chart={workspace.chart}
-    />
+    <>
+      {isPresenting && <PresentationBar />}
+      {workspace?.status === 'ready' ? (
+        <WorkspacePages
+          workspace={workspace}
+          client={client}
+          chart={workspace.chart}
+          isPresenting={isPresenting}
+        />
+      ) : (
+        <LoadStatus
+          hasFailed={workspace?.status === 'failed'}
+          onRetry={() => workspace.load()}
+        />
+      )}
+    </>
   );
 });
 

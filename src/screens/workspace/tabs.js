@@ -12,7 +12,7 @@ import WeekTab from './WeekTab';
 
 /**
  * The tabs in order. Each component receives `{workspace, client, chart, isActive}`. A tab with a
- * `paidFeature` is locked as a whole.
+ * `paidFeature` is locked as a whole, and one that `isPrivate` is hidden in presentation mode.
  */
 export const WORKSPACE_TABS = [
   {id: 'today', Component: TodayTab},
@@ -29,5 +29,5 @@ export const WORKSPACE_TABS = [
   {id: 'name', Component: NameTab, paidFeature: 'name'},
   {id: 'luck', Component: LuckTab},
   {id: 'trace', Component: TraceTab},
-  {id: 'notes', Component: NotesTab},
+  {id: 'notes', Component: NotesTab, isPrivate: true},
 ];

@@ -1,14 +1,18 @@
 import {useNavigation} from '@react-navigation/native';
+import {observer} from 'mobx-react';
 import {useTranslation} from 'react-i18next';
-import {useNativeComponents} from '../../components/app_context';
+import {useNativeComponents, useStore} from '../../components/app_context';
 import {IconTarget} from '../../components/controls/icon_button';
 import useClientActions from '../../components/hooks/use_client_actions';
+import useEndPresentation from '../../components/hooks/use_end_presentation';
 
-export default function WorkspaceMenu({client}) {
+export default observer(function WorkspaceMenu({client}) {
   const {t} = useTranslation();
   const {ContextMenu} = useNativeComponents();
   const navigation = useNavigation();
   const {editClient, deleteClient} = useClientActions();
+  const {presentation} = useStore();
+  const endPresentation = useEndPresentation();
 
   async function deleteAndLeave() {
     if (await deleteClient(client)) {
@@ -16,7 +20,21 @@ export default function WorkspaceMenu({client}) {
     }
   }
 
-  const actions = [
+  const presentationActions = [
+    {
+      id: 'endPresentation',
+      title: t('presentation.end'),
+      icon: 'close',
+      onPress: endPresentation,
+    },
+  ];
+  const practitionerActions = [
+    {
+      id: 'startPresentation',
+      title: t('presentation.start'),
+      icon: 'presentation',
+      onPress: () => presentation.start(client.id),
+    },
     {
       id: 'report',
       title: t('reportBuilder.title'),
@@ -46,8 +64,12 @@ export default function WorkspaceMenu({client}) {
     },
   ];
   return (
-    <ContextMenu label={t('workspace.menu')} actions={actions}>
+    <ContextMenu
+      label={t('workspace.menu')}
+      actions={
+        presentation.isActive ? presentationActions : practitionerActions
+      }>
       <IconTarget icon="menu" />
     </ContextMenu>
   );
-}
+});

@@ -57,6 +57,8 @@ function buildPairsCell(pairs) {
 
 export function HiddenStemsHelp({method: {hiddenStemTable}}) {
   const {t} = useTranslation();
+  const isMainOnly = hiddenStemTable === 'mainOnly';
+  const roles = isMainOnly ? ['main'] : HIDDEN_STEM_ROLES;
 
   function buildRoleCell(branch, role) {
     const part = getHiddenStems(branch, hiddenStemTable).find(
@@ -66,6 +68,9 @@ export function HiddenStemsHelp({method: {hiddenStemTable}}) {
       return MISSING_VALUE;
     }
     const {stem, firstDay, lastDay} = part;
+    if (isMainOnly) {
+      return buildCharacterCell(stem);
+    }
     const rangeKey = role === 'main' ? 'openDayRange' : 'dayRange';
     return buildCharacterCell(
       stem,
@@ -82,15 +87,21 @@ export function HiddenStemsHelp({method: {hiddenStemTable}}) {
         isCentered
         headers={[
           t('board.rows.branch'),
-          ...HIDDEN_STEM_ROLES.map(role => t(`terms.hiddenStemRole.${role}`)),
+          ...roles.map(role => t(`terms.hiddenStemRole.${role}`)),
         ]}
-        columnWeights={[3, 4, 4, 4]}
+        columnWeights={[3, ...roles.map(() => 4)]}
         rows={BRANCHES.map(branch => [
           buildCharacterCell(branch),
-          ...HIDDEN_STEM_ROLES.map(role => buildRoleCell(branch, role)),
+          ...roles.map(role => buildRoleCell(branch, role)),
         ])}
       />
-      <Paragraph>{t('help.hiddenStems.usage')}</Paragraph>
+      <Paragraph>
+        {t(
+          isMainOnly
+            ? 'help.hiddenStems.mainOnlyUsage'
+            : 'help.hiddenStems.usage',
+        )}
+      </Paragraph>
     </>
   );
 }

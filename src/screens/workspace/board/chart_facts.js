@@ -12,8 +12,11 @@ import AppText from '../../../components/text/app_text';
 import Badge from '../../../components/text/badge';
 import {formatSignedMinutes, joinParts} from '../../../locales/formatters';
 import {
+  describeCalculationMethod,
   describeDaylightSaving,
+  describeMethodStatus,
   describeSolarTime,
+  describeSolarTimeLabel,
   describeTermEntry,
   describeTimeCorrection,
 } from '../../../readings/chart_conditions';
@@ -28,10 +31,14 @@ function getRelationKey({type, characters}) {
 
 function SolarTimeRow({chart, client}) {
   const {t} = useTranslation();
+  const hasCorrection = chart.calculationMethod.timeCorrection !== 'none';
+  const label = describeSolarTimeLabel(t, chart);
   if (!chart.solarTime) {
     return (
       <FactRow
-        label={t('board.solarTime.label')}
+        label={
+          hasCorrection ? label : t('method.settings.timeCorrection.label')
+        }
         termId="solarTime"
         detail={t('board.solarTime.unknownTime')}>
         <AppText>{t('board.solarTime.notApplied')}</AppText>
@@ -40,13 +47,27 @@ function SolarTimeRow({chart, client}) {
   }
   return (
     <FactRow
-      label={t('board.solarTime.label')}
+      label={label}
       termId="solarTime"
       detail={describeTimeCorrection(t, chart, client)}>
       <AppText align="right" style={rowStyles.fill}>
         {describeSolarTime(t, chart)}
       </AppText>
-      <Badge label={formatSignedMinutes(t, chart.solarTime.offsetMinutes)} />
+      {hasCorrection && (
+        <Badge label={formatSignedMinutes(t, chart.solarTime.offsetMinutes)} />
+      )}
+    </FactRow>
+  );
+}
+
+function MethodRow({calculationMethod}) {
+  const {t} = useTranslation();
+  const lines = describeCalculationMethod(t, calculationMethod).map(setting =>
+    t('method.settingLine', setting),
+  );
+  return (
+    <FactRow label={t('method.title')} detail={lines.join('\n')}>
+      <AppText>{describeMethodStatus(t, calculationMethod)}</AppText>
     </FactRow>
   );
 }
@@ -103,6 +124,7 @@ export default function ChartFacts({chart, client}) {
         ))}
         {relations.length === 0 && <AppText>{t('board.noRelations')}</AppText>}
       </FactRow>
+      <MethodRow calculationMethod={chart.calculationMethod} />
     </CardList>
   );
 }

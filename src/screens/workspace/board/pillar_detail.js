@@ -43,27 +43,25 @@ function PillarCharacter({type, character}) {
   );
 }
 
-function HiddenStem({part, dayMaster, isActive}) {
+function HiddenStem({part, dayMaster, isActive, showsDayRange}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const tenGod = t(`terms.tenGod.${getTenGod(dayMaster, part.stem)}`);
-  const dayRange = t(
+  const role = t(`terms.hiddenStemRole.${part.role}`);
+  const rangeKey =
     part.role === 'main'
       ? 'board.detail.openDayRange'
-      : 'board.detail.dayRange',
-    {
-      role: t(`terms.hiddenStemRole.${part.role}`),
-      firstDay: part.firstDay,
-      lastDay: part.lastDay,
-    },
-  );
+      : 'board.detail.dayRange';
+  const caption = showsDayRange
+    ? t(rangeKey, {role, firstDay: part.firstDay, lastDay: part.lastDay})
+    : role;
   return (
     <TermButton
       termId={`stem.${part.stem}`}
       aria-label={joinParts(t, [
         part.stem,
         tenGod,
-        dayRange,
+        caption,
         isActive && t('board.detail.active'),
       ])}
       style={[styles.hiddenStem, isActive && styles.activeHiddenStem]}>
@@ -72,7 +70,7 @@ function HiddenStem({part, dayMaster, isActive}) {
         {tenGod}
       </AppText>
       <AppText variant="caption" color="textSecondary" align="center" isCompact>
-        {dayRange}
+        {caption}
       </AppText>
     </TermButton>
   );
@@ -83,6 +81,8 @@ export default function PillarDetail({chart, pillar}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const element = getElement(pillar.stem);
+  // A branch with one hidden stem is read alike on every day of the term.
+  const dependsOnDayCount = pillar.hiddenStems.length > 1;
   const getElementName = stepCount =>
     t(`terms.element.${advanceElement(element, stepCount)}`);
   return (
@@ -97,7 +97,10 @@ export default function PillarDetail({chart, pillar}) {
           pillar: t(`terms.pillar.${pillar.position}`),
           characters: pillar.stem + pillar.branch,
         })}
-        note={t('board.detail.dayCount', {dayCount: chart.termDayCount})}
+        note={
+          dependsOnDayCount &&
+          t('board.detail.dayCount', {dayCount: chart.termDayCount})
+        }
       />
       <Row gap="xs" style={styles.hiddenStems}>
         {pillar.hiddenStems.map(part => (
@@ -106,6 +109,7 @@ export default function PillarDetail({chart, pillar}) {
             part={part}
             dayMaster={chart.dayMaster}
             isActive={part.stem === pillar.activeHiddenStem}
+            showsDayRange={dependsOnDayCount}
           />
         ))}
       </Row>

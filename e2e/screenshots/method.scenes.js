@@ -1,0 +1,24 @@
+import {test} from './fixtures';
+
+test('calculation method', async ({app, page, captureScreen}) => {
+  const selectOption = key =>
+    page
+      .getByRole('radio', {name: app.t(`method.settings.${key}.name`)})
+      .click();
+
+  await app.launch({clientCount: 8});
+  await app.selectTab('settings.title');
+  await page.getByRole('button', {name: app.t('method.open')}).click();
+  await selectOption('timeCorrection.longitude');
+  await captureScreen('method');
+  await selectOption('hiddenStemTable.mainOnly');
+  await app.getControl('button', 'method.reset').scrollIntoViewIfNeeded();
+  await captureScreen('method_reset');
+  await app.pressButton('common.back');
+  await app.selectTab('clients.title');
+  await app.openClient('沢田');
+  await page
+    .getByText(app.t('method.settings.luckRounding.label'))
+    .scrollIntoViewIfNeeded();
+  await captureScreen('method_on_board');
+});
