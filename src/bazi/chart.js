@@ -1,7 +1,7 @@
 import {toEpochDay, toWallTime} from '../utils/dates';
 import {getLongitude} from '../utils/places';
 import {completeCalculationMethod} from './calculation_method';
-import {getVoidBranches, listKnownPositions} from './cycle';
+import {getVoidBranches} from './cycle';
 import {
   countTermDays,
   getHiddenStems,
@@ -34,7 +34,8 @@ function buildNatalPillar(position, {stem, branch}, context) {
 
 /** Returns the pillars of a chart as an array, year first, without an unknown hour. */
 export function listPillars({pillars}) {
-  return listKnownPositions(pillars).map(position => pillars[position]);
+  const {year, month, day, hour} = pillars;
+  return hour ? [year, month, day, hour] : [year, month, day];
 }
 
 /**
@@ -80,7 +81,8 @@ export function calculateChart(
     day: buildNatalPillar('day', day, context),
     hour: hour && buildNatalPillar('hour', hour, context),
   };
-  const strength = calculateStrength(pillars);
+  const knownPillars = listPillars({pillars});
+  const strength = calculateStrength(dayMaster, knownPillars);
 
   return {
     birthDate,
@@ -97,7 +99,7 @@ export function calculateChart(
     dayMaster,
     pillars,
     voidBranches,
-    relations: findRelationsWithin(listPillars({pillars})),
+    relations: findRelationsWithin(knownPillars),
     elementWeights: strength.elementWeights,
     totalWeight: strength.totalWeight,
     strengthPercent: strength.strengthPercent,

@@ -9,12 +9,14 @@ export const POSITIONS = ['year', 'month', 'day', 'hour'];
 /** Left to right, as on a Japanese paper chart. */
 export const DISPLAY_POSITIONS = ['hour', 'day', 'month', 'year'];
 
+const CYCLE_PILLARS = Array.from({length: 60}, (_, index) => ({
+  stem: STEMS[index % 10],
+  branch: BRANCHES[index % 12],
+}));
+
 /** Returns the pillar at `cycleIndex` of the sexagenary cycle, where 0 is 甲子. Any integer wraps. */
 export function getCyclePillar(cycleIndex) {
-  return {
-    stem: STEMS[floorMod(cycleIndex, 10)],
-    branch: BRANCHES[floorMod(cycleIndex, 12)],
-  };
+  return CYCLE_PILLARS[floorMod(cycleIndex, 60)];
 }
 
 /** Returns the index of a pillar in the sexagenary cycle, from 0 (甲子) to 59 (癸亥). */
@@ -28,9 +30,4 @@ export function getVoidBranches(dayPillar) {
   const cycleIndex = getCycleIndex(dayPillar);
   const branchIndex = (cycleIndex - (cycleIndex % 10) + 10) % 12;
   return [BRANCHES[branchIndex], BRANCHES[branchIndex + 1]];
-}
-
-/** Returns the positions that `pillars` has, year first: three when the birth time is unknown. */
-export function listKnownPositions(pillars) {
-  return POSITIONS.filter(position => pillars[position] !== null);
 }

@@ -1,5 +1,6 @@
 import {mapValues} from 'es-toolkit/object/mapValues';
 import {toEpochDay, toJstWallTime} from '../utils/dates';
+import {getElement} from './elements';
 
 export const DAYS_PER_TERM_MONTH = 30;
 
@@ -39,6 +40,7 @@ function expandRow(row) {
   const parts = Object.entries(row).map(([role, [stem, firstDay]]) => ({
     role,
     stem,
+    element: getElement(stem),
     firstDay,
   }));
   return parts.map((part, index) => {
@@ -58,7 +60,7 @@ const HIDDEN_STEM_TABLES = {
 
 /**
  * Returns the hidden stems of `branch` in `hiddenStemTable`, in day order, each as
- * `{role, stem, firstDay, lastDay, dayCount}`.
+ * `{role, stem, element, firstDay, lastDay, dayCount}`.
  */
 export function getHiddenStems(branch, hiddenStemTable) {
   return HIDDEN_STEM_TABLES[hiddenStemTable][branch];

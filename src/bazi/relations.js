@@ -31,37 +31,22 @@ export function getRelationTypes(first, second) {
   return RELATION_TABLE[first][second];
 }
 
-function appendRelations(
-  relations,
-  firstPosition,
-  firstCharacter,
-  secondPosition,
-  secondCharacter,
-) {
-  for (const type of getRelationTypes(firstCharacter, secondCharacter)) {
-    relations.push({
-      type,
-      positions: [firstPosition, secondPosition],
-      characters: [firstCharacter, secondCharacter],
-    });
-  }
+/** `part` is 'stem' or 'branch'. */
+function buildRelations(types, first, second, part) {
+  const positions = [first.position, second.position];
+  const characters = [first[part], second[part]];
+  return types.map(type => ({type, positions, characters}));
 }
 
 function appendPillarRelations(relations, first, second) {
-  appendRelations(
-    relations,
-    first.position,
-    first.stem,
-    second.position,
-    second.stem,
-  );
-  appendRelations(
-    relations,
-    first.position,
-    first.branch,
-    second.position,
-    second.branch,
-  );
+  const stemTypes = getRelationTypes(first.stem, second.stem);
+  if (stemTypes.length > 0) {
+    relations.push(...buildRelations(stemTypes, first, second, 'stem'));
+  }
+  const branchTypes = getRelationTypes(first.branch, second.branch);
+  if (branchTypes.length > 0) {
+    relations.push(...buildRelations(branchTypes, first, second, 'branch'));
+  }
 }
 
 /**

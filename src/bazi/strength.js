@@ -1,6 +1,7 @@
 import {maxBy} from 'es-toolkit/array/maxBy';
 import {minBy} from 'es-toolkit/array/minBy';
-import {listKnownPositions} from './cycle';
+import {sumBy} from 'es-toolkit/math/sumBy';
+import {STEMS} from './cycle';
 import {ELEMENTS, getElement} from './elements';
 import {DAYS_PER_TERM_MONTH} from './hidden_stems';
 import {getGroupElement} from './ten_gods';
@@ -12,43 +13,56 @@ export const NEAR_BALANCED_PERCENTS = {min: 45, max: 54};
 
 // Weights count thirds of a point, so that every share of a branch is an integer.
 const WEIGHT_PER_POINT = 3;
-const SUPPORTING_GROUPS = ['resource', 'companion'];
-const DRAINING_GROUPS = ['output', 'wealth', 'officer'];
+
+function tabulateGroupElements(tenGodGroups) {
+  return Object.fromEntries(
+    STEMS.map(dayMaster => [
+      dayMaster,
+      tenGodGroups.map(group => getGroupElement(dayMaster, group)),
+    ]),
+  );
+}
+
+// Both are keyed by day master.
+const SUPPORTING_ELEMENTS = tabulateGroupElements(['resource', 'companion']);
+const DRAINING_ELEMENTS = tabulateGroupElements([
+  'output',
+  'wealth',
+  'officer',
+]);
 
 function sumElementWeights(pillars) {
   const weights = {wood: 0, fire: 0, earth: 0, metal: 0, water: 0};
-  for (const position of listKnownPositions(pillars)) {
-    const pillar = pillars[position];
+  pillars.forEach(({position, stem, hiddenStems}) => {
     const weightPerDay =
       (BRANCH_POINTS[position] * WEIGHT_PER_POINT) / DAYS_PER_TERM_MONTH;
-    weights[getElement(pillar.stem)] += STEM_POINTS * WEIGHT_PER_POINT;
-    for (const {stem, dayCount} of pillar.hiddenStems) {
-      weights[getElement(stem)] += dayCount * weightPerDay;
-    }
-  }
+    weights[getElement(stem)] += STEM_POINTS * WEIGHT_PER_POINT;
+    hiddenStems.forEach(({element, dayCount}) => {
+      weights[element] += dayCount * weightPerDay;
+    });
+  });
   return weights;
 }
 
-/** Returns the element weights of the natal `pillars` and the day master's strength. */
-export function calculateStrength(pillars) {
-  const dayMaster = pillars.day.stem;
+/** Returns the element weights of the array of natal `pillars`, and the strength of `dayMaster`. */
+export function calculateStrength(dayMaster, pillars) {
   const elementWeights = sumElementWeights(pillars);
   const {wood, fire, earth, metal, water} = elementWeights;
   const totalWeight = wood + fire + earth + metal + water;
-  const supportWeight =
-    elementWeights[getElement(dayMaster)] +
-    elementWeights[getGroupElement(dayMaster, 'resource')];
+  const supportWeight = sumBy(
+    SUPPORTING_ELEMENTS[dayMaster],
+    element => elementWeights[element],
+  );
   const strengthPercent = Math.round((100 * supportWeight) / totalWeight);
   const isStrong = strengthPercent >= MIN_STRONG_PERCENT;
-  const favorableGroups = isStrong ? DRAINING_GROUPS : SUPPORTING_GROUPS;
   return {
     elementWeights,
     totalWeight,
     strengthPercent,
     isStrong,
-    favorableElements: favorableGroups.map(group =>
-      getGroupElement(dayMaster, group),
-    ),
+    favorableElements: isStrong
+      ? DRAINING_ELEMENTS[dayMaster]
+      : SUPPORTING_ELEMENTS[dayMaster],
   };
 }
 
