@@ -55,3 +55,8 @@ div:has(+ input[role='switch']) {
 .pager * {
   touch-action: pan-y;
 }
+
+/* A backdrop filter would leave text legible at the edges of the window. */
+div:has(+ .blur) {
+  filter: blur(8px);
+}

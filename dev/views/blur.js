@@ -1,7 +1,4 @@
-import {StyleSheet, View} from 'react-native';
-
-export default function Blur({style}) {
-  return <View style={[styles.blur, style]} />;
+/** A marker: preview.css blurs the element before it. */
+export default function Blur() {
+  return <div className="blur" />;
 }
-
-const styles = StyleSheet.create({blur: {backdropFilter: 'blur(8px)'}});

@@ -1,4 +1,5 @@
-import {StyleSheet} from 'react-native';
+import {useEffect} from 'react';
+import {AccessibilityInfo, Platform, StyleSheet} from 'react-native';
 import {RADII, SPACING} from '../../theme/metrics';
 import TextButton from '../controls/text_button';
 import Icon from '../icon';
@@ -21,6 +22,16 @@ export default function Banner({
 }) {
   const colors = useColors();
   const {color, icon, role} = TONES[tone];
+
+  // VoiceOver has no live regions.
+  useEffect(() => {
+    if (Platform.OS === 'ios') {
+      AccessibilityInfo.announceForAccessibilityWithOptions(message, {
+        queue: true,
+      });
+    }
+  }, [message]);
+
   return (
     <Row style={[styles.banner, {backgroundColor: colors[`${color}Tint`]}]}>
       <Icon name={icon} size={18} color={color} />
