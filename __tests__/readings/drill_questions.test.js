@@ -128,6 +128,16 @@ it('names the second relation of a pair that holds two', () => {
   ).toContain('a second relation: Punishment');
 });
 
+it('allows no line break within a listed pair', () => {
+  const question = generateQuestions().find(
+    ({relationType}) => relationType === 'clash',
+  );
+
+  expect(
+    describeQuestion(i18n.getFixedT('en'), question).explanation,
+  ).toContain('子\u2060午, 丑\u2060未');
+});
+
 it('spreads the answer evenly over the four choices', () => {
   const countsByIndex = countBy(generateQuestions(), ({choices, answer}) =>
     choices.indexOf(answer),

@@ -68,7 +68,7 @@ export default {
   relationType: {
     prompt: 'Which relation do they form?',
     explanationWithOther:
-      '{{rule}} {{first}} and {{second}} hold a second relation: {{otherRelation}}.',
+      '{{rule}} This pair has a second relation: {{otherRelation}}.',
   },
   relationRule: {
     stemCombination: 'Stems five apart in the sequence combine: {{pairs}}.',

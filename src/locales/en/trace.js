@@ -65,9 +65,9 @@ export default {
   },
   cycle: {
     generates:
-      'Each generates the next: Wood, Fire, Earth, Metal, Water, then Wood again.',
+      'Each element generates the next: Wood, Fire, Earth, Metal, Water, then Wood again.',
     controls:
-      'Each controls the next: Wood, Earth, Water, Fire, Metal, then Wood again.',
+      'Each element controls the next: Wood, Earth, Water, Fire, Metal, then Wood again.',
   },
   steps: {
     dayCount: {

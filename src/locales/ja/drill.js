@@ -68,7 +68,7 @@ export default {
   relationType: {
     prompt: 'この二支にある関係は？',
     explanationWithOther:
-      '{{rule}}{{first}}と{{second}}は、{{otherRelation}}の関係でもあります。',
+      '{{rule}}この二支は、{{otherRelation}}の関係でもあります。',
   },
   relationRule: {
     stemCombination: '干合は五つ先の干との組で、{{pairs}}の五組です。',

@@ -10,6 +10,8 @@ import {
   formatPolarityAndElement,
 } from '../trace/phrases';
 
+const WORD_JOINER = '\u2060';
+
 /** Formats a term in Japanese, followed by its translation when that differs. */
 function formatTermChoice(t, termKey) {
   const japaneseName = t(termKey, {lng: 'ja'});
@@ -24,14 +26,21 @@ function formatCharacterChoice(t, characters) {
   return `${characters} ${joinParts(t, names)}`;
 }
 
+/** Returns `characters` with no line-break opportunity between them. */
+function formatUnbreakable(characters) {
+  return Array.from(characters).join(WORD_JOINER);
+}
+
 function formatCyclePillar(cycleIndex) {
   const {stem, branch} = getCyclePillar(cycleIndex);
-  return stem + branch;
+  return formatUnbreakable(stem + branch);
 }
 
 function formatRelationPairs(t, relationType) {
   return t(`drill.relationRule.${relationType}`, {
-    pairs: RELATION_PAIRS[relationType].join(t('trace.listSeparator')),
+    pairs: RELATION_PAIRS[relationType]
+      .map(formatUnbreakable)
+      .join(t('trace.listSeparator')),
   });
 }
 
@@ -146,8 +155,6 @@ function describeRelationType(t, {subjects, answer}) {
     explanation: otherType
       ? t('drill.relationType.explanationWithOther', {
           rule,
-          first,
-          second,
           otherRelation: t(`terms.relation.${otherType}`),
         })
       : rule,

@@ -37,11 +37,15 @@ export default function LuckRow({reading}) {
       <Row gap="xs" justify="space-between" canWrap style={rowStyles.fill}>
         <Row gap={null} canWrap style={styles.names}>
           {!isBeforeStart && (
-            <AppText variant="footnote" isBold isCompact>
+            <AppText variant="footnote" isBold isCompact style={styles.name}>
               {t(`terms.tenGod.${pillar.stemTenGod}`)}
             </AppText>
           )}
-          <AppText variant="footnote" color="textSecondary" isCompact>
+          <AppText
+            variant="footnote"
+            color="textSecondary"
+            isCompact
+            style={styles.name}>
             {description}
           </AppText>
         </Row>
@@ -78,4 +82,5 @@ export default function LuckRow({reading}) {
 const styles = StyleSheet.create({
   ageRange: {width: 76},
   names: {maxWidth: '100%', columnGap: 6},
+  name: {flexShrink: 1},
 });
