@@ -1,9 +1,10 @@
 import {range} from 'es-toolkit/math/range';
-import {createSeededRandom, pickInteger} from '../../dev/samples/random';
+import {createSeededRandom} from '../../dev/samples/random';
 import {calculateChart} from '../../src/bazi/chart';
 import i18n from '../../src/locales/i18n';
 import {analyzeName} from '../../src/name_analysis/analysis';
 import {describeNameResults} from '../../src/readings/name';
+import {pickInteger} from '../../src/utils/sampling';
 import {buildBirthInput, buildClient} from '../support/builders';
 import {
   READING_CASES,

@@ -6,7 +6,8 @@ import {
   toTimeString,
   toWallTime,
 } from '../../src/utils/dates';
-import {createSeededRandom, pickElement, pickInteger} from './random';
+import {pickElement, pickInteger} from '../../src/utils/sampling';
+import {createSeededRandom} from './random';
 
 const RANGE_MINUTES =
   (toWallTime(MAX_DATE, '23:59') - toWallTime(MIN_DATE)) / MS_PER_MINUTE;

@@ -4,7 +4,8 @@ import {
   listMunicipalities,
   listPrefectures,
 } from '../../src/utils/places';
-import {createSeededRandom, pickElement, pickInteger} from './random';
+import {pickElement, pickInteger} from '../../src/utils/sampling';
+import {createSeededRandom} from './random';
 import {FAMILY_NAMES, GIVEN_NAMES, NOTE_SENTENCES} from './sample_text';
 
 const HEADER_LINE = '氏名,フリガナ,性別,生年月日,出生時刻,出生地,備考';

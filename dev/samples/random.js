@@ -1,4 +1,5 @@
 import {v4} from 'uuid';
+import {pickInteger} from '../../src/utils/sampling';
 
 const MODULUS = 2147483647;
 const MULTIPLIER = 48271;
@@ -10,14 +11,6 @@ export function createSeededRandom(seed) {
     state = (state * MULTIPLIER) % MODULUS;
     return (state - 1) / (MODULUS - 1);
   };
-}
-
-export function pickInteger(random, count) {
-  return Math.floor(random() * count);
-}
-
-export function pickElement(random, elements) {
-  return elements[pickInteger(random, elements.length)];
 }
 
 export function createSeededUuid(random) {

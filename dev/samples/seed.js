@@ -8,12 +8,8 @@ import {
   toWallTime,
 } from '../../src/utils/dates';
 import {listMunicipalities, listPrefectures} from '../../src/utils/places';
-import {
-  createSeededRandom,
-  createSeededUuid,
-  pickElement,
-  pickInteger,
-} from './random';
+import {pickElement, pickInteger} from '../../src/utils/sampling';
+import {createSeededRandom, createSeededUuid} from './random';
 import {
   FAMILY_NAMES,
   FEATURED_CLIENTS,
