@@ -5,7 +5,6 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useServices} from '../../components/app_context';
 import Button from '../../components/controls/button';
-import useChangeAnnouncement from '../../components/hooks/use_change_announcement';
 import useExportDestination from '../../components/hooks/use_export_destination';
 import Row from '../../components/layout/row';
 import usePagePadding from '../../components/layout/use_page_padding';
@@ -68,9 +67,7 @@ export default observer(function ExportBar({report}) {
   const styles = useStyles();
   const pagePadding = usePagePadding();
   const {activeFormat, failure, exportReport} = useReportExport(report);
-  const failureMessage = failure && t(`reportBuilder.errors.${failure}`);
   const hasSections = report.sections.length > 0;
-  useChangeAnnouncement(failureMessage);
 
   const renderButton = (format, variant) => (
     <Button
@@ -91,7 +88,7 @@ export default observer(function ExportBar({report}) {
       {failure && (
         <Banner
           tone="error"
-          message={failureMessage}
+          message={t(`reportBuilder.errors.${failure}`)}
           actionLabel={t('reportBuilder.openBranding')}
           onAction={
             failure === 'logoUnreadable'
