@@ -12,6 +12,15 @@ function scriptRenderingError(page) {
   });
 }
 
+async function crashMountedSettings(page) {
+  await scriptRenderingError(page);
+  // Settings is still mounted, and renders again when the language is set.
+  await page.evaluate(async modulePath => {
+    const {default: i18n} = await import(modulePath);
+    i18n.changeLanguage(i18n.language);
+  }, `/@fs${process.cwd()}/src/locales/i18n.js`);
+}
+
 test('crash recovery', async ({app, page, captureScreen}) => {
   await app.launch();
   await scriptRenderingError(page);
@@ -27,11 +36,16 @@ test('crash recovery with unsaved text', async ({app, page, captureScreen}) => {
   await app
     .getControl('textbox', 'notes.editorLabel')
     .fill('来年の転職の時期について相談。'.repeat(3400));
-  await scriptRenderingError(page);
-  // Settings is still mounted, and renders again when the language is set.
-  await page.evaluate(async modulePath => {
-    const {default: i18n} = await import(modulePath);
-    i18n.changeLanguage(i18n.language);
-  }, `/@fs${process.cwd()}/src/locales/i18n.js`);
+  await crashMountedSettings(page);
   await captureScreen('crash_recovery_unsaved');
+});
+
+test('crash in presentation mode', async ({app, page, captureScreen}) => {
+  await app.launch({clientCount: 1});
+  await app.selectTab('settings.title');
+  await app.selectTab('clients.title');
+  await app.openClient('');
+  await app.selectMenuItem('presentation.start');
+  await crashMountedSettings(page);
+  await captureScreen('crash_presentation');
 });

@@ -22,3 +22,29 @@ test('calculation method', async ({app, page, captureScreen}) => {
     .scrollIntoViewIfNeeded();
   await captureScreen('method_on_board');
 });
+
+test('help under another method', async ({app, page, captureScreen}) => {
+  const pressRow = key => page.getByRole('button', {name: app.t(key)}).click();
+
+  await app.launch();
+  await app.selectTab('settings.title');
+  await pressRow('help.title');
+  await pressRow('method.open');
+  await page
+    .getByRole('radio', {
+      name: app.t('method.settings.hiddenStemTable.mainOnly.name'),
+    })
+    .click();
+  await app.pressButton('common.back');
+  await captureScreen('method_help');
+  await pressRow('help.hiddenStems.summary');
+  await page
+    .getByText(app.t('help.hiddenStems.mainOnlyUsage'))
+    .scrollIntoViewIfNeeded();
+  await captureScreen('method_help_main_only');
+  await app.pressButton('common.back');
+  await page
+    .getByRole('button', {name: app.t('method.open')})
+    .scrollIntoViewIfNeeded();
+  await captureScreen('method_section');
+});

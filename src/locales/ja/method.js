@@ -2,7 +2,7 @@ export default {
   title: '計算方法',
   open: '流派に合わせる',
   introduction:
-    '次の四つは流派によって異なります。変更は、すべての顧客の命式・鑑定文・鑑定書にすぐ反映されます。',
+    '次の四つは流派によって異なります。変更は、すべての顧客の命式と鑑定書にすぐ反映されます。',
   status: {default: '標準', custom: '変更あり'},
   defaultOption: '{{name}}（標準）',
   settingLine: '{{label}}：{{value}}',

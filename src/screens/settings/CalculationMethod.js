@@ -1,6 +1,6 @@
 import {observer} from 'mobx-react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {View} from 'react-native';
 import {
   CALCULATION_METHOD_OPTIONS,
   DEFAULT_CALCULATION_METHOD,
@@ -12,31 +12,41 @@ import {CardList} from '../../components/layout/card';
 import ScrollPage from '../../components/layout/scroll_page';
 import Section from '../../components/layout/section';
 import AppText from '../../components/text/app_text';
+import {createThemedStyles} from '../../components/themed_styles';
 import {isDefaultMethod} from '../../readings/chart_conditions';
 import {SPACING} from '../../theme/metrics';
+
+function MethodOption({setting, value, isSelected, onPress}) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const name = t(`method.settings.${setting}.${value}.name`);
+  const isDefault = value === DEFAULT_CALCULATION_METHOD[setting];
+  return (
+    <View style={isSelected && styles.selectedOption}>
+      <ChoiceRow
+        // Every row has an icon, so that selecting one does not reflow its description.
+        icon={isSelected ? 'checkCircle' : 'circle'}
+        trailingIcon={null}
+        label={isDefault ? t('method.defaultOption', {name}) : name}
+        description={t(`method.settings.${setting}.${value}.description`)}
+        isSelected={isSelected}
+        onPress={onPress}
+      />
+    </View>
+  );
+}
 
 function MethodSetting({setting, selectedValue, onSelect}) {
   const {t} = useTranslation();
   const label = t(`method.settings.${setting}.label`);
-
-  function getOptionLabel(value) {
-    const name = t(`method.settings.${setting}.${value}.name`);
-    return value === DEFAULT_CALCULATION_METHOD[setting]
-      ? t('method.defaultOption', {name})
-      : name;
-  }
-
   return (
     <Section title={label}>
       <CardList role="radiogroup" aria-label={label}>
         {CALCULATION_METHOD_OPTIONS[setting].map(value => (
-          <ChoiceRow
+          <MethodOption
             key={value}
-            // Every row has an icon, so that selecting one does not reflow its description.
-            icon={value === selectedValue ? 'circleDot' : 'circle'}
-            trailingIcon={null}
-            label={getOptionLabel(value)}
-            description={t(`method.settings.${setting}.${value}.description`)}
+            setting={setting}
+            value={value}
             isSelected={value === selectedValue}
             onPress={() => onSelect(value)}
           />
@@ -50,6 +60,7 @@ export default observer(function CalculationMethod() {
   const {t} = useTranslation();
   const {settings} = useStore();
   const {toast} = useServices();
+  const styles = useStyles();
   const {calculationMethod} = settings;
 
   function resetMethod() {
@@ -83,4 +94,7 @@ export default observer(function CalculationMethod() {
   );
 });
 
-const styles = StyleSheet.create({content: {gap: SPACING.lg}});
+const useStyles = createThemedStyles(colors => ({
+  content: {gap: SPACING.lg},
+  selectedOption: {backgroundColor: colors.accentTint},
+}));
