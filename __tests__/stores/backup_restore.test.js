@@ -1,86 +1,23 @@
 import {range} from 'es-toolkit/math/range';
-import {HEADER_KEY} from '../../src/storage/header';
 import {PaidFeatureError} from '../../src/stores/paid_features';
 import {
   LOGO_BYTES,
   buildBackupZip,
-  buildSettings,
   pickBackup,
-  readUserData,
   restoreBackup,
   runToCompletion,
 } from '../support/backup';
+import {buildClient, buildId, buildPartner} from '../support/builders';
 import {
-  buildClient,
-  buildId,
-  buildNote,
-  buildPartner,
-} from '../support/builders';
-import {
-  createLapsedServices,
-  createProServices,
-  createTestServices,
-} from '../support/services';
+  BACKUP_ZIP,
+  OLD_LOGO_BYTES,
+  launchWithOldData,
+  listenToSwitch,
+  readRestoredState,
+  readState,
+} from '../support/restore';
+import {createLapsedServices, createTestServices} from '../support/services';
 import {advanceTime, launchStore, relaunchStore} from '../support/store';
-
-const OLD_LOGO_BYTES = Uint8Array.of(255, 216, 255);
-// The client with buildId(1) is in both the old data and the backup. The notes take three writes.
-const BACKUP_ZIP = buildBackupZip(
-  {
-    records: {
-      client: [buildClient({givenName: '恵'}), buildPartner()],
-      note: range(600).map(number =>
-        buildNote({id: buildId(1000 + number), body: '独立の相談。'}),
-      ),
-      drillStat: [{date: '2026-12-01', asked: 4, correct: 3}],
-      settings: [buildSettings({businessName: '新堂', logoUri: 'old.png'})],
-    },
-  },
-  {'logo.png': LOGO_BYTES},
-);
-
-function launchProStore(records) {
-  const services = createProServices();
-  services.fileSystem.writeBytes('/documents/logo/old.png', OLD_LOGO_BYTES);
-  return launchStore({
-    records: {
-      client: [buildClient()],
-      note: [buildNote()],
-      settings: [buildSettings({logoUri: 'old.png'})],
-      ...records,
-    },
-    services,
-  });
-}
-
-/** Returns the stored data, with the bytes of the logo in place of its generated name. */
-function readState({storage, fileSystem}) {
-  const {
-    'settings/main': {logoUri, ...settings},
-    ...records
-  } = readUserData(storage);
-  return {
-    records,
-    settings,
-    logoBytes: fileSystem.readBytes(`/documents/logo/${logoUri}`),
-  };
-}
-
-async function readRestoredState() {
-  const app = await launchProStore();
-  await restoreBackup(app, BACKUP_ZIP);
-  return readState(app.services);
-}
-
-/** Calls `listener` when the restore switches the header. */
-function listenToSwitch({storage}, listener) {
-  jest.spyOn(storage, 'setMany').mockImplementation(async values => {
-    storage.backend.setMany(values);
-    if (HEADER_KEY in values) {
-      listener();
-    }
-  });
-}
 
 describe.each([
   ['free', createTestServices],
@@ -99,7 +36,7 @@ describe('after a restore', () => {
   let app;
 
   beforeEach(async () => {
-    app = await launchProStore({
+    app = await launchWithOldData({
       client: [buildClient(), buildClient({id: buildId(3), sex: 1})],
     });
     app.store.comparison.selectClient(0, buildId(1));
@@ -153,7 +90,7 @@ it.each([
 ])(
   'a restore stopped after %i writes leaves all the %s data',
   async (writeCount, expected) => {
-    const app = await launchProStore();
+    const app = await launchWithOldData();
     const {storage, fileSystem} = app.services;
     const states = {
       old: readState(app.services),
@@ -176,7 +113,7 @@ it.each([
 
 describe('after a failed attempt', () => {
   async function failRestore() {
-    const app = await launchProStore();
+    const app = await launchWithOldData();
     app.services.storage.remainingWriteCount = 3;
     const result = await restoreBackup(app, BACKUP_ZIP);
     app.services.storage.remainingWriteCount = Infinity;
@@ -229,7 +166,7 @@ describe('old records do not return', () => {
         workspace.journal.updateNote(buildId(101), '古いメモ'),
     ],
   ])('through %s between the switch and the reload', async (_, changeData) => {
-    const app = await launchProStore();
+    const app = await launchWithOldData();
     const workspace = await app.store.openWorkspace(buildId(1));
     listenToSwitch(app.services, () => changeData(app.store, workspace));
 
@@ -240,7 +177,7 @@ describe('old records do not return', () => {
   });
 
   it('through the retry of a failed autosave', async () => {
-    const app = await launchProStore();
+    const app = await launchWithOldData();
     app.services.storage.fault = 'full';
     await app.store.settings.update({businessName: '旧堂'});
     app.services.storage.fault = null;
@@ -252,7 +189,7 @@ describe('old records do not return', () => {
 });
 
 it('keeps a change made after the restore', async () => {
-  const app = await launchProStore();
+  const app = await launchWithOldData();
   await restoreBackup(app, BACKUP_ZIP);
 
   await app.store.settings.update({businessName: '次堂'});
@@ -263,7 +200,7 @@ it('keeps a change made after the restore', async () => {
 });
 
 it('keeps the new data when the reload fails and is retried', async () => {
-  const app = await launchProStore();
+  const app = await launchWithOldData();
   const {storage} = app.services;
   listenToSwitch(app.services, () => {
     storage.fault = 'unreadable';

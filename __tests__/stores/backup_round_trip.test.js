@@ -1,5 +1,7 @@
 import fc from 'fast-check';
 import {CALCULATION_METHOD_OPTIONS} from '../../src/bazi/calculation_method';
+import {TOPIC_IDS} from '../../src/readings/topics';
+import {BACKUP_TYPES} from '../../src/storage/backup_types';
 import {isBlank} from '../../src/utils/text';
 import {
   LOGO_BYTES,
@@ -32,6 +34,11 @@ const SPECIAL_CHARACTERS = [
   '\uD842',
   '\uFFFD',
 ];
+
+const LOGOS = {
+  'a.png': LOGO_BYTES,
+  'a.jpg': Uint8Array.of(255, 216, 255, 224, 0, 16, 74, 70, 73, 70),
+};
 
 const textArbitrary = fc
   .string({
@@ -68,7 +75,7 @@ const clientsArbitrary = createListArbitrary(
 const settingsArbitrary = fc
   .record({
     businessName: fc.option(textArbitrary),
-    logoUri: fc.constantFrom(null, 'a.png', 'a.jpg'),
+    logoUri: fc.constantFrom(null, ...Object.keys(LOGOS)),
     calculationMethod: fc.record(
       Object.fromEntries(
         Object.entries(CALCULATION_METHOD_OPTIONS).map(([name, values]) => [
@@ -98,6 +105,17 @@ const recordsArbitrary = clientsArbitrary.chain(clients => {
       fields => ({...fields, char: '𠮷'}),
     ),
     nameForm: fc.array(fc.record({clientId, form: formArbitrary})),
+    reportMessage: fc.array(fc.record({clientId, body: textArbitrary})),
+    topicEdit: fc.array(
+      fc.record({
+        clientId,
+        topicId: fc.constantFrom(...TOPIC_IDS),
+        isOmitted: fc.boolean(),
+        headline: fc.option(textArbitrary),
+        body: fc.option(textArbitrary),
+        chartHash: fc.uuid(),
+      }),
+    ),
     drillStat: fc.array(
       fc.record({
         date: fc.constantFrom('2026-12-31', '2027-01-01'),
@@ -120,6 +138,12 @@ function readState({store, services}) {
   };
 }
 
+it('generates every type that a backup holds', () => {
+  const [records] = fc.sample(recordsArbitrary, {seed: 11, numRuns: 1});
+
+  expect(new Set(Object.keys(records))).toEqual(new Set(BACKUP_TYPES));
+});
+
 it('export, then restore on another phone, returns equal data', () =>
   fc.assert(
     fc.asyncProperty(
@@ -137,7 +161,7 @@ it('export, then restore on another phone, returns equal data', () =>
         if (source.store.settings.logoPath) {
           source.services.fileSystem.writeBytes(
             source.store.settings.logoPath,
-            LOGO_BYTES,
+            LOGOS[source.store.settings.logoUri],
           );
         }
 

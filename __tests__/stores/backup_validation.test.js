@@ -59,6 +59,15 @@ describe.each([
     }),
   ],
   [
+    'a timestamp with a space',
+    'invalidRecord',
+    buildBackupZip({
+      records: {
+        client: [buildPartner({createdAt: '2026-10-12 12:00:00.000Z'})],
+      },
+    }),
+  ],
+  [
     'a null client',
     'invalidRecord',
     buildBackupZip({records: {client: [null]}}),
@@ -113,6 +122,21 @@ it('refuses a database that unpacks to more than its archive declares', async ()
     .mockResolvedValue(150000001);
 
   expect((await pickBackup(app, buildBackupZip())).reason).toBe('tooLarge');
+});
+
+it('restores without a logo that is not an image', async () => {
+  const app = await launchProStore();
+  const records = {settings: [buildSettings({logoUri: 'a.png'})]};
+
+  await restoreBackup(
+    app,
+    buildBackupZip({records}, {'logo.png': 'not an image'}),
+  );
+
+  expect(app.store.settings).toMatchObject({
+    businessName: '四柱堂',
+    logoUri: null,
+  });
 });
 
 it('reports a full disk', async () => {

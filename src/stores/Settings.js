@@ -19,6 +19,23 @@ const Settings = types
       return self.logoUri && `${self.logoDirectory}/${self.logoUri}`;
     },
   }))
-  .actions(self => createSingleRecordActions(self, 'settings'));
+  .actions(self => createSingleRecordActions(self, 'settings'))
+  .actions(self => ({
+    /** Removes every file of logoDirectory but the current logo. */
+    async removeUnusedLogos() {
+      const {database, fileSystem} = getEnv(self);
+      // Until the settings are stored, a relaunch would still need the previous file.
+      if (database.getSaveState('settings', {}) !== 'saved') {
+        return;
+      }
+      for (const fileName of await fileSystem.listFileNames(
+        self.logoDirectory,
+      )) {
+        if (fileName !== self.logoUri) {
+          await fileSystem.removePath(`${self.logoDirectory}/${fileName}`);
+        }
+      }
+    },
+  }));
 
 export default Settings;

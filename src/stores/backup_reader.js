@@ -4,10 +4,10 @@ import {
   assertWithinSizeLimit,
   findBackupPrefix,
   getLogoEntryName,
-  getLogoExtension,
 } from '../documents/backup/archive_layout';
 import BackupError, {rejectWith} from '../documents/backup/BackupError';
 import {parseDatabase} from '../documents/backup/database_parser';
+import {detectImageFormat} from '../utils/image_formats';
 
 /** The native errors do not tell a full disk from a damaged file, so this is checked first. */
 async function assertFreeSpace(fileSystem, byteCount) {
@@ -39,7 +39,7 @@ async function listEntries({fileSystem, zipArchive}, zipPath) {
 /**
  * Validates the whole backup at `zipPath` by way of the empty `workingDirectory`. Resolves to
  * `{createdAt, recordsByType, logo}`, where `logo` is `{base64, extension}` or null: a missing
- * logo is no reason to refuse the records. `environment` is that of the store tree.
+ * or damaged logo is no reason to refuse the records. `environment` is that of the store tree.
  */
 export async function readBackupFile(
   environment,
@@ -73,5 +73,6 @@ export async function readBackupFile(
     return {...backup, logo: null};
   }
   const base64 = await fileSystem.readBase64(await extractEntry(logoEntry));
-  return {...backup, logo: {base64, extension: getLogoExtension(logoUri)}};
+  const format = detectImageFormat(base64);
+  return {...backup, logo: format && {base64, extension: format.extension}};
 }

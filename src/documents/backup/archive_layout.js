@@ -23,14 +23,9 @@ function isUnsafePath(path) {
   );
 }
 
-/** Returns 'png' or 'jpg' for the `logoUri` of the settings. */
-export function getLogoExtension(logoUri) {
-  return logoUri.split('.').pop();
-}
-
 /** Returns the name that the logo `logoUri` has in the archive. */
 export function getLogoEntryName(logoUri) {
-  return `logo.${getLogoExtension(logoUri)}`;
+  return `logo.${logoUri.split('.').pop()}`;
 }
 
 /** Throws a BackupError with `reason` when `byteCount` is over the limit of a backup. */

@@ -97,6 +97,7 @@ export default observer(function RestoreReview({
 
   return (
     <ScrollPage>
+      {errorMessage && <Banner tone="error" message={errorMessage} />}
       <AppText variant="title" role="heading">
         {t('backup.review.title')}
       </AppText>
@@ -124,7 +125,6 @@ export default observer(function RestoreReview({
         />
       </CardList>
       {backup.hasChanges && <Banner message={t('backup.review.changesLost')} />}
-      {errorMessage && <Banner tone="error" message={errorMessage} />}
       <Button
         variant="destructive"
         label={t('backup.review.action')}

@@ -4,15 +4,15 @@ import * as v from 'valibot';
 import {isCalendarDate, isSupportedDate} from '../../utils/dates';
 import {isBlank, isWithinLength} from '../../utils/text';
 
+// One spelling only, because timestamps are ordered as text.
+const TIMESTAMP_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/;
+
 export const UuidSchema = v.pipe(v.string(), v.uuid());
 
 export const TimestampSchema = v.pipe(
   v.string(),
   v.check(
-    text =>
-      !Number.isNaN(Date.parse(text)) &&
-      text.length === 24 &&
-      text.endsWith('Z'),
+    text => TIMESTAMP_PATTERN.test(text) && !Number.isNaN(Date.parse(text)),
   ),
 );
 

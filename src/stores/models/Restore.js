@@ -91,16 +91,6 @@ const Restore = types
       }
     }
 
-    /** Removes the previous logo, and any that an interrupted restore left. */
-    async function removeUnusedLogos() {
-      const {logoDirectory, logoUri} = getRoot(self).settings;
-      for (const fileName of await fileSystem.listFileNames(logoDirectory)) {
-        if (fileName !== logoUri) {
-          await fileSystem.removePath(`${logoDirectory}/${fileName}`);
-        }
-      }
-    }
-
     function reset() {
       self.status = 'idle';
       self.candidate = null;
@@ -172,7 +162,7 @@ const Restore = types
         yield root.reloadRecords();
         // After a failed reload, the settings in memory may still name the old logo.
         if (root.status === 'ready') {
-          yield removeUnusedLogos().catch(noop);
+          yield root.settings.removeUnusedLogos().catch(noop);
         }
         reset();
         return {status: 'completed'};
