@@ -3,8 +3,8 @@ import {ELEMENTS} from '../bazi/elements';
 
 export const GRID_IDS = ['heaven', 'person', 'earth', 'outer', 'total'];
 export const MAX_GRID_NUMBER = 81;
+export const WRAP_STEP = 80;
 
-const WRAP_STEP = 80;
 // prettier-ignore
 const FORTUNATE_NUMBERS = [
   1, 3, 5, 6, 7, 8, 11, 13, 15, 16, 17, 18, 21, 23, 24, 25, 29, 31,

@@ -1,13 +1,12 @@
 import {once} from 'es-toolkit/function/once';
-import kanjiForms from '../data/kanji_forms.json';
-import kanjiStrokes from '../data/kanji_strokes.json';
+import {newForms, oldForms} from '../data/kanji_forms.json';
+import {charactersByStrokes} from '../data/kanji_strokes.json';
 
-// Metro's inline requires load kanjiStrokes at its first use, so only this function may read it.
+// Metro's inline requires defer a named import, but not a default import, until its first use.
+// The stroke table therefore loads on the first call of this function.
 const getStrokeIndex = once(() => {
   const strokeIndex = new Map();
-  for (const [strokes, characters] of Object.entries(
-    kanjiStrokes.charactersByStrokes,
-  )) {
+  for (const [strokes, characters] of Object.entries(charactersByStrokes)) {
     for (const char of characters) {
       strokeIndex.set(char, Number(strokes));
     }
@@ -22,11 +21,10 @@ export function getDictionaryStrokes(char) {
 
 /** Returns `char` in `form` ('new' or 'old'). A character without that form stays as it is. */
 export function convertForm(char, form) {
-  const conversions =
-    form === 'old' ? kanjiForms.oldForms : kanjiForms.newForms;
+  const conversions = form === 'old' ? oldForms : newForms;
   return conversions[char] ?? char;
 }
 
 export function isOldForm(char) {
-  return Object.hasOwn(kanjiForms.newForms, char);
+  return Object.hasOwn(newForms, char);
 }
