@@ -92,9 +92,9 @@ it.each([
   ['子午', 'clash'],
   ['子卯', 'punishment'],
   ['子未', 'harm'],
-  ['巳申', 'branchCombinationPunishment'],
-  ['丑未', 'clashPunishment'],
-  ['寅巳', 'punishmentHarm'],
+  ['巳申', 'branchCombination_punishment'],
+  ['丑未', 'clash_punishment'],
+  ['寅巳', 'punishment_harm'],
   ['午午', 'selfPunishment'],
   ['子子', 'same'],
   ['子寅', 'none'],
@@ -104,6 +104,28 @@ it.each([
   expect(listTextKeys(reading)).toContain(
     `compatibility.dayBranches.${expectedId}`,
   );
+});
+
+it('reads a shared element that favours only one person as one passage', () => {
+  const favoredChart = {...partnerChart, favorableElements: ['wood', 'fire']};
+
+  const {sections} = describeCompatibility(
+    i18n.getFixedT('ja'),
+    readCompatibility(chart, favoredChart),
+    NAMES,
+  );
+
+  expect(sections[2].passages.map(({text}) => text)).toEqual([
+    expect.stringContaining(
+      '髙橋さんには喜神ですが、沢田さんにはすでに十分です',
+    ),
+  ]);
+});
+
+it('states the basis of equal day masters once', () => {
+  const {sections} = readCompatibility(chart, chart);
+
+  expect(sections[0].passages.flatMap(({basis}) => basis)).toHaveLength(1);
 });
 
 it('never repeats a passage within a summary', () => {

@@ -48,6 +48,14 @@ it('leaves the client out of the picker', async () => {
   expect(screen.getByRole('radio')).toHaveAccessibleName(/髙橋/);
 });
 
+it('names each of the twin boards', async () => {
+  await openCompatibility();
+
+  await selectPartner();
+
+  expect(screen.getByTestId('twin-boards')).toHaveTextContent(/^沢田髙橋/);
+});
+
 it('searches the picker by name', async () => {
   await openCompatibility({
     otherClients: [
@@ -82,7 +90,7 @@ it('shows a passage with its basis', async () => {
   expect(screen.getByText(/^沢田 takes 髙橋 seriously/)).toBeOnTheScreen();
   expect(
     screen.getByText(
-      "To 沢田's day master 壬 (Yang Water), 髙橋's 丁 (Yin Fire) is Direct Wealth",
+      '髙橋’s day master 丁 (Yin Fire) is Direct Wealth to 沢田’s 壬 (Yang Water)',
     ),
   ).toBeOnTheScreen();
 });
@@ -94,7 +102,7 @@ it("says that the partner's birth time is unknown", async () => {
 
   expect(
     screen.getByText(
-      "髙橋's birth time is unknown, so that chart has three pillars.",
+      '髙橋’s birth time is unknown, so that chart has three pillars.',
     ),
   ).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import {camelCase} from 'es-toolkit/string/camelCase';
+import {uniqBy} from 'es-toolkit/array/uniqBy';
 import {getRelationTypes} from '../bazi/relations';
 import {findHeaviestElement, getElementPercent} from '../bazi/strength';
 import {getTenGod, getTenGodGroup} from '../bazi/ten_gods';
@@ -49,10 +49,9 @@ function readDayMasters(charts) {
     tenGod: getTenGod(subject.dayMaster, other.dayMaster),
   }));
   // Friend and Rob Wealth are the same in both directions, so one passage covers both people.
-  const passages =
-    facts[0].tenGod === facts[1].tenGod
-      ? [buildPassage(`dayMasters.${facts[0].tenGod}`, facts)]
-      : facts.map(fact => buildPassage(`dayMasters.${fact.tenGod}`, [fact]));
+  const passages = uniqBy(facts, fact => fact.tenGod).map(fact =>
+    buildPassage(`dayMasters.${fact.tenGod}`, [fact]),
+  );
   if (!hasDayMasterCombination(charts)) {
     return passages;
   }
@@ -68,8 +67,8 @@ function getDayBranchTextId({characters, relationTypes}) {
   if (characters[0] === characters[1]) {
     return hasRelation ? 'selfPunishment' : 'same';
   }
-  // A pair that holds two relations has a passage of its own, such as clashPunishment.
-  return hasRelation ? camelCase(relationTypes.join(' ')) : 'none';
+  // A pair that holds two relations has a passage of its own, such as clash_punishment.
+  return hasRelation ? relationTypes.join('_') : 'none';
 }
 
 function readDayBranches(charts) {
@@ -94,12 +93,17 @@ function readElements(charts) {
     };
   });
   const [first, second] = facts;
-  if (first.element === second.element && first.outcome === second.outcome) {
+  if (first.element !== second.element) {
+    return facts.map(fact =>
+      buildPassage(`elements.${fact.element}.${fact.outcome}`, [fact]),
+    );
+  }
+  if (first.outcome === second.outcome) {
     return [buildPassage(`elements.shared.${first.outcome}`, facts)];
   }
-  return facts.map(fact =>
-    buildPassage(`elements.${fact.element}.${fact.outcome}`, [fact]),
-  );
+  // The subject of this passage is the person whom the shared element favours.
+  const basis = first.outcome === 'favorable' ? facts : [second, first];
+  return [buildPassage('elements.shared.mixed', basis)];
 }
 
 /**

@@ -15,8 +15,17 @@ import TwinBoards, {useTwinBoardDiagram} from './twin_boards';
 
 const SCROLL_EVENT_INTERVAL_MS = 50;
 
-/** A page with `header`, the twin boards of two `charts`, their relations, and then `children`. */
-export default function ChartPairPage({charts, names, header, children}) {
+/**
+ * A page with `header`, the twin boards of two `charts`, their relations, and then `children`.
+ * Set `showsNames` to false when `header` already labels each board.
+ */
+export default function ChartPairPage({
+  charts,
+  names,
+  showsNames = true,
+  header,
+  children,
+}) {
   const {t} = useTranslation();
   const [showsAllTypes, setShowsAllTypes] = useState(false);
   const [selectedId, setSelectedId] = useState(null);
@@ -66,6 +75,7 @@ export default function ChartPairPage({charts, names, header, children}) {
         <TwinBoards
           charts={charts}
           names={names}
+          showsNames={showsNames}
           diagram={diagram}
           selectedId={selectedId}
         />

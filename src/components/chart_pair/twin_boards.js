@@ -11,6 +11,7 @@ import {TEXT_VARIANTS} from '../../theme/typography';
 import {useLanguage} from '../app_context';
 import {CaptionedTile} from '../chart/character_tile';
 import Card from '../layout/card';
+import Row from '../layout/row';
 import usePagePadding, {ScreenWidthContext} from '../layout/use_page_padding';
 import AppText from '../text/app_text';
 import RelationLines from './relation_lines';
@@ -86,8 +87,32 @@ function BoardPillar({name, position, pillar, height, isMirrored}) {
   );
 }
 
+function BoardNames({names, width}) {
+  return (
+    <Row justify="space-between" style={{width}}>
+      {names.map((name, sideIndex) => (
+        <AppText
+          key={name}
+          isSerif
+          isCompact
+          numberOfLines={1}
+          align="center"
+          style={styles.name}>
+          {name}
+        </AppText>
+      ))}
+    </Row>
+  );
+}
+
 /** Two `charts` side by side, joined by the lines of `diagram` from useTwinBoardDiagram. */
-export default function TwinBoards({charts, names, diagram, selectedId}) {
+export default function TwinBoards({
+  charts,
+  names,
+  showsNames,
+  diagram,
+  selectedId,
+}) {
   const {t} = useTranslation();
   const renderBoard = sideIndex => (
     <View style={styles.board}>
@@ -104,30 +129,32 @@ export default function TwinBoards({charts, names, diagram, selectedId}) {
     </View>
   );
   return (
-    <Card style={styles.card}>
-      {renderBoard(0)}
-      <View
-        accessible
-        role="img"
-        aria-label={t('compare.boardsLabel', {
-          first: names[0],
-          second: names[1],
-          count: diagram.lines.length,
-        })}>
-        <RelationLines diagram={diagram} selectedId={selectedId} />
+    <Card testID="twin-boards" style={styles.card}>
+      {showsNames && (
+        <BoardNames names={names} width={diagram.width + 2 * BOARD_WIDTH} />
+      )}
+      <View style={styles.boards}>
+        {renderBoard(0)}
+        <View
+          accessible
+          role="img"
+          aria-label={t('compare.boardsLabel', {
+            first: names[0],
+            second: names[1],
+            count: diagram.lines.length,
+          })}>
+          <RelationLines diagram={diagram} selectedId={selectedId} />
+        </View>
+        {renderBoard(1)}
       </View>
-      {renderBoard(1)}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    justifyContent: 'center',
-    gap: 0,
-    paddingHorizontal: 0,
-  },
+  card: {alignItems: 'center', gap: SPACING.sm, paddingHorizontal: 0},
+  name: {width: BOARD_WIDTH},
+  boards: {flexDirection: 'row'},
   board: {gap: pillarGap},
   pillar: {flexDirection: 'row', gap: SPACING.sm},
   mirrored: {flexDirection: 'row-reverse'},

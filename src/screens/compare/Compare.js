@@ -65,6 +65,7 @@ const ComparisonPage = observer(function ComparisonPage({onOpenPicker}) {
     <ChartPairPage
       charts={selectedClients.map(store.calculateClientChart)}
       names={formatPairNames(t, ...selectedClients)}
+      showsNames={false}
       header={selects}
     />
   );
