@@ -44,6 +44,20 @@ it('shows a grid with its rating, title and meaning', async () => {
   );
 });
 
+it('shows the number that gives a grid its element', async () => {
+  await openNameTab();
+
+  expect(screen.getByText('Heaven 12')).toBeOnTheScreen();
+});
+
+it('labels each mark of the yin and yang sequence', async () => {
+  await openNameTab();
+
+  expect(
+    screen.getByRole('img', {name: 'Yang · Yang · Yin · Yang'}),
+  ).toHaveTextContent('YangYangYinYang');
+});
+
 it('counts 佐々木 without a tap', async () => {
   await openNameTab({clientFields: {familyName: '佐々木'}});
 

@@ -67,6 +67,7 @@ export default {
   numbers,
   threeTalents: {
     title: 'Three talents',
+    note: 'A grid’s last digit gives its element',
     linkTypes: {
       generating: 'Generating',
       same: 'Same',
@@ -74,19 +75,19 @@ export default {
     },
     heavenPerson: {
       title: 'Heaven and person: elders and society',
-      same: 'Heaven and person share an element. You fit easily into the outlook of your family or workplace and talk to seniors as an equal. An outside opinion now and then widens the view.',
+      same: 'The heaven and person grids share an element. You fit easily into the outlook of your family or workplace and talk to seniors as an equal. An outside opinion now and then widens the view.',
       generating: {
-        down: 'Heaven feeds the person grid, so parents and managers are inclined to back you. Things move faster when you simply accept the help on offer.',
-        up: 'The person grid feeds heaven, so you earn your standing by serving a family or an organisation. The more you propose, the more you are entrusted with.',
+        down: 'The heaven grid feeds the person grid, so parents and managers are inclined to back you. Things move faster when you simply accept the help on offer.',
+        up: 'The person grid feeds the heaven grid, so you earn your standing by serving a family or an organisation. The more you propose, the more you are entrusted with.',
       },
       controlling: {
-        down: 'Heaven restrains the person grid, so rules and the hopes of elders can weigh on you. Say which you can meet and which you cannot, and the pressure becomes good training.',
-        up: 'The person grid restrains heaven, so you question established ways and want to change them. Your proposals go further when you first acknowledge the work of those before you.',
+        down: 'The heaven grid restrains the person grid, so rules and the hopes of elders can weigh on you. Say which you can meet and which you cannot, and the pressure becomes good training.',
+        up: 'The person grid restrains the heaven grid, so you question established ways and want to change them. Your proposals go further when you first acknowledge the work of those before you.',
       },
     },
     personEarth: {
       title: 'Person and earth: home and foundations',
-      same: 'Person and earth share an element. What you feel and how you act seldom differ, and you can be yourself with those close to you. Familiar surroundings restore you.',
+      same: 'The person and earth grids share an element. What you feel and how you act seldom differ, and you can be yourself with those close to you. Familiar surroundings restore you.',
       generating: {
         down: 'The person grid feeds the earth grid, so caring for family and juniors firms the ground beneath you. The trouble you take comes back as a comfortable home.',
         up: 'The earth grid feeds the person grid, so you draw on early lessons and on the people nearest you. When in doubt, go back to where you started.',
@@ -103,17 +104,18 @@ export default {
     texts: {
       balanced:
         'Yin and yang change over where the family name meets the given name. You move naturally between pressing on and giving way.',
-      fair: 'The name holds both yin and yang, but its two halves meet on the same one. Flexible as a rule, you fall back on habit when it matters, so keep a second approach ready.',
+      fair: 'The name holds both yin and yang, but they do not change over where the family name meets the given name. Flexible as a rule, you fall back on habit when it matters, so keep a second approach ready.',
       yang: 'Every character is yang, with an odd count. You have plenty of forward drive, and making a point of resting and listening evens it out.',
       yin: 'Every character is yin, with an even count. You are deeply receptive, and making the first move now and then evens it out.',
     },
   },
   crossCheck: {
     title: 'Cross-check with the chart',
+    note: 'This weighs each grid’s element, whatever the rating of its number.',
     basis: '{{strength}}; favourable elements: {{elements}}',
     outcomes: {favorable: 'Favourable', unfavorable: 'Not favourable'},
     headlines: {
-      0: 'The chart finds its favourable elements outside the name',
+      0: 'None of the three grids adds a favourable element',
       1: 'One of the three grids helps the chart',
       2: 'Two of the three grids help the chart',
       3: 'All three grids help the chart',
@@ -121,43 +123,43 @@ export default {
     person: {
       weak: {
         favorable:
-          '{{element}} in the person grid gives a weak day master backbone. It helps you hold to your own view when it counts.',
+          'The person grid’s element, {{element}}, gives a weak day master backbone. It helps you hold to your own view when it counts.',
         unfavorable:
-          '{{element}} in the person grid asks a lot of a weak day master. Gather allies before you wear yourself out meeting expectations.',
+          'The person grid’s element, {{element}}, asks a lot of a weak day master. Gather allies before you wear yourself out meeting expectations.',
       },
       strong: {
         favorable:
-          '{{element}} in the person grid gives a strong day master something to work on. Your willpower comes out in ways that are useful to others.',
+          'The person grid’s element, {{element}}, gives a strong day master something to work on. Your willpower comes out in ways that are useful to others.',
         unfavorable:
-          '{{element}} in the person grid adds to a day master that is already strong. Consult one person before deciding, and your force comes across as dependability.',
+          'The person grid’s element, {{element}}, adds to a day master that is already strong. Consult one person before deciding, and your force comes across as dependability.',
       },
     },
     earth: {
       weak: {
         favorable:
-          '{{element}} in the earth grid nourishes the day master at the root. Early studies and early friends remain a lasting comfort.',
+          'The earth grid’s element, {{element}}, nourishes the day master at the root. Early studies and early friends remain a lasting comfort.',
         unfavorable:
-          '{{element}} in the earth grid turns your attention outwards from an early age. Allow yourself the time to learn the basics well.',
+          'The earth grid’s element, {{element}}, turns your attention outwards from an early age. Allow yourself the time to learn the basics well.',
       },
       strong: {
         favorable:
-          '{{element}} in the earth grid leads spare energy outwards. The many things you try when young grow into your specialities.',
+          'The earth grid’s element, {{element}}, leads spare energy outwards. The many things you try when young grow into your specialities.',
         unfavorable:
-          '{{element}} in the earth grid encourages an inborn liking for your own way. Making something as part of a team broadens your gifts.',
+          'The earth grid’s element, {{element}}, encourages an inborn liking for your own way. Making something as part of a team broadens your gifts.',
       },
     },
     total: {
       weak: {
         favorable:
-          '{{element}} in the total grid supplies, over a lifetime, what the chart is short of. Support and confidence build with the years.',
+          'The total grid’s element, {{element}}, supplies, over a lifetime, what the chart is short of. Support and confidence build with the years.',
         unfavorable:
-          '{{element}} in the total grid suggests duties that multiply with the years. Choosing afresh what to carry keeps some room for yourself.',
+          'The total grid’s element, {{element}}, suggests duties that multiply with the years. Review them now and then, and keep some room for yourself.',
       },
       strong: {
         favorable:
-          '{{element}} in the total grid keeps the chart flowing over a lifetime. The more of your strength you give back, the fuller life feels.',
+          'The total grid’s element, {{element}}, keeps the chart flowing over a lifetime. The more of your strength you give back, the fuller life feels.',
         unfavorable:
-          '{{element}} in the total grid suggests convictions that set firmer with the years. New pastimes and younger company let in fresh air.',
+          'The total grid’s element, {{element}}, suggests convictions that grow firmer with the years. New pastimes and younger company let in fresh air.',
       },
     },
   },

@@ -16,13 +16,17 @@ import PolarityMark from './polarity_mark';
 // The three talents run from heaven on the left to earth on the right.
 const DIRECTION_ICONS = {down: 'arrowRight', up: 'arrowLeft'};
 
-function TalentElement({gridId, element}) {
+function formatGrid(t, grids, gridId) {
+  return `${t(`name.grids.${gridId}.label`)} ${grids[gridId]}`;
+}
+
+function TalentElement({grids, gridId, element}) {
   const {t} = useTranslation();
   return (
     <View accessible style={styles.talent}>
       <ElementLabel element={element} variant="title" />
-      <AppText variant="caption" color="textSecondary" isCompact>
-        {t(`name.grids.${gridId}.label`)}
+      <AppText variant="caption" color="textSecondary" align="center" isCompact>
+        {formatGrid(t, grids, gridId)}
       </AppText>
     </View>
   );
@@ -32,17 +36,28 @@ function TalentLink({link}) {
   return <Icon name={DIRECTION_ICONS[link.direction] ?? 'equal'} size={18} />;
 }
 
-function ThreeTalentsCard({threeTalents: {elements, links}}) {
+function ThreeTalentsCard({grids, threeTalents: {elements, links}}) {
   const {t} = useTranslation();
   return (
     <Card>
-      <SectionHeading title={t('name.threeTalents.title')} />
-      <Row justify="space-evenly" gap={null}>
-        <TalentElement gridId="heaven" element={elements.heaven} />
+      <SectionHeading
+        title={t('name.threeTalents.title')}
+        note={t('name.threeTalents.note')}
+      />
+      <Row gap={null}>
+        <TalentElement
+          grids={grids}
+          gridId="heaven"
+          element={elements.heaven}
+        />
         <TalentLink link={links[0]} />
-        <TalentElement gridId="person" element={elements.person} />
+        <TalentElement
+          grids={grids}
+          gridId="person"
+          element={elements.person}
+        />
         <TalentLink link={links[1]} />
-        <TalentElement gridId="earth" element={elements.earth} />
+        <TalentElement grids={grids} gridId="earth" element={elements.earth} />
       </Row>
       <Divider />
       {links.map(({id, title, typeLabel, text}) => (
@@ -78,9 +93,15 @@ function YinYangCard({yinYang: {polarities, patternLabel, text}}) {
           t,
           polarities.map(polarity => t(`terms.polarity.${polarity}`)),
         )}
+        gap="md"
         canWrap>
         {polarities.map((polarity, index) => (
-          <PolarityMark key={index} polarity={polarity} size={18} />
+          <View key={index} style={styles.polarity}>
+            <PolarityMark polarity={polarity} size={18} />
+            <AppText variant="caption" color="textSecondary" isCompact>
+              {t(`terms.polarity.${polarity}`)}
+            </AppText>
+          </View>
         ))}
       </Row>
       <AppText variant="reading">{text}</AppText>
@@ -88,32 +109,35 @@ function YinYangCard({yinYang: {polarities, patternLabel, text}}) {
   );
 }
 
-function CrossCheckCard({crossCheck: {headline, basis, checks}}) {
+function CrossCheckCard({grids, crossCheck: {headline, basis, checks}}) {
   const {t} = useTranslation();
   return (
     <Card>
       <SectionHeading title={t('name.crossCheck.title')} note={basis} />
-      <AppText isBold>{headline}</AppText>
+      <View style={styles.passage}>
+        <AppText isBold>{headline}</AppText>
+        <AppText variant="caption" color="textSecondary">
+          {t('name.crossCheck.note')}
+        </AppText>
+      </View>
       <Divider />
-      {checks.map(
-        ({gridId, label, element, isFavorable, outcomeLabel, text}) => (
-          <View key={gridId} accessible style={styles.passage}>
-            <Row justify="space-between" canWrap>
-              <Row>
-                <AppText variant="footnote" color="textSecondary" isBold>
-                  {label}
-                </AppText>
-                <ElementLabel element={element} />
-              </Row>
-              <Badge
-                label={outcomeLabel}
-                tone={isFavorable ? 'accent' : 'neutral'}
-              />
+      {checks.map(({gridId, element, isFavorable, outcomeLabel, text}) => (
+        <View key={gridId} accessible style={styles.passage}>
+          <Row justify="space-between" canWrap>
+            <Row>
+              <AppText variant="footnote" color="textSecondary" isBold>
+                {formatGrid(t, grids, gridId)}
+              </AppText>
+              <ElementLabel element={element} />
             </Row>
-            <AppText variant="reading">{text}</AppText>
-          </View>
-        ),
-      )}
+            <Badge
+              label={outcomeLabel}
+              tone={isFavorable ? 'accent' : 'neutral'}
+            />
+          </Row>
+          <AppText variant="reading">{text}</AppText>
+        </View>
+      ))}
     </Card>
   );
 }
@@ -128,15 +152,16 @@ export default function NameResults({results}) {
   return (
     <>
       <GridList grids={grids} />
-      <ThreeTalentsCard threeTalents={threeTalents} />
+      <ThreeTalentsCard grids={results.grids} threeTalents={threeTalents} />
       <YinYangCard yinYang={yinYang} />
-      <CrossCheckCard crossCheck={crossCheck} />
+      <CrossCheckCard grids={results.grids} crossCheck={crossCheck} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  talent: {alignItems: 'center'},
+  talent: {flex: 1, alignSelf: 'flex-start', alignItems: 'center'},
+  polarity: {alignItems: 'center', gap: SPACING.xs},
   passage: {gap: SPACING.xs},
   passageTitle: {flexShrink: 1},
 });
