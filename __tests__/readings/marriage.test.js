@@ -57,6 +57,20 @@ describe('readMarriage', () => {
     expect(profile.basis.map(fact => fact.value)).toEqual(expected);
   });
 
+  it.each([
+    ['1977-01-07', '00:30', ['medium', 'hidden']],
+    ['2096-05-28', '09:36', ['low', 'none']],
+  ])(
+    'matches a star that is not shown to its share, for a birth on %s',
+    (birthDate, birthTime, expected) => {
+      const birth = {birthDate, birthTime, sex: 'male', longitude: 135};
+
+      const {profile} = readMarriage(calculateChart(birth), TODAY);
+
+      expect(profile.basis.slice(1).map(fact => fact.value)).toEqual(expected);
+    },
+  );
+
   it('starts at the year of a future birth', () => {
     const futureChart = calculateChart(
       buildBirthInput({birthDate: '2100-12-31'}),

@@ -40,7 +40,7 @@ it('selects the passages of the twelve topics by their facts', () => {
     ['parents', 'sevenKillings', 'medium'],
     ['juniors', 'directWealth', 'low'],
     ['wellBeing', 'fire', 'wood'],
-    ['turningPoints', 'robWealth', 'companion', 'consecutive'],
+    ['turningPoints', 'robWealth', 'continuing.companion', 'consecutive'],
   ]);
 });
 
@@ -65,6 +65,15 @@ describe('turning points', () => {
     ['2095-01-01', 'いまの大運 丙午（偏財）／113歳からの大運 乙巳（食傷）'],
   ])('on %s reads %s', (today, expected) => {
     expect(describeTopic('turningPoints', {today}).basisLine).toContain(
+      expected,
+    );
+  });
+
+  it.each([
+    ['continues', '2031-05-16', /^43歳からの十年も.*主題が続きます/],
+    ['changes', '2031-05-17', /^続く53歳からの大運は、知恵を深め/],
+  ])('says that the theme %s after the period of %s', (_, today, expected) => {
+    expect(describeTopic('turningPoints', {today}).passages[1]).toMatch(
       expected,
     );
   });

@@ -18,7 +18,7 @@ it('shows where the spouse star appears in the basis of the profile', async () =
   await pressButton('Show basis');
 
   expect(screen.getByTestId('spouse-profile')).toHaveTextContent(
-    /Year stem \(spouse star\)戊 Yang Earth · Seven Killings/,
+    /Year stem \(spouse star\)戊 Seven Killings/,
   );
 });
 

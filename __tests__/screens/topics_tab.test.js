@@ -46,7 +46,9 @@ it('lists the values that a topic used', async () => {
   const card = await showBasis('character');
 
   expect(card.getByText('壬 Yang Water')).toBeOnTheScreen();
-  expect(card.getByText('庚 Yang Metal · Indirect Resource')).toBeOnTheScreen();
+  expect(
+    card.getByRole('button', {name: /^Month hidden stem/}),
+  ).toHaveTextContent(/庚 Indirect Resource.*Yang Metal/);
   expect(card.getByText('Weak 26%')).toBeOnTheScreen();
 });
 
@@ -58,6 +60,15 @@ it('highlights the cells that a topic read on the mini board', async () => {
   expect(card.getByRole('img')).toHaveAccessibleName(
     'Mini chart board. Highlighted: Day stem · Month hidden stem',
   );
+});
+
+it('lists two shares in one basis without a duplicate key', async () => {
+  await openTopics();
+  const errorSpy = jest.spyOn(console, 'error');
+
+  await showBasis('money');
+
+  expect(errorSpy).not.toHaveBeenCalled();
 });
 
 it('hides the basis again', async () => {

@@ -23,6 +23,8 @@ function describeCharacters(t, characters, value) {
   return {
     characters: characters.join(''),
     value: t('basis.captionedValue', {caption, value}),
+    caption,
+    uncaptionedValue: value,
   };
 }
 
@@ -96,9 +98,12 @@ const FACT_DESCRIBERS = {
       ? {label, value: t('basis.noRelation')}
       : describeTerm(t, label, branches, `relation.${value}`);
   },
-  spouseStarPosition: (t, {stem, tenGod, cells: [cell]}) => {
+  spouseStarPosition: (t, {value, stem, tenGod, cells: [cell]}) => {
     if (!cell) {
-      return {label: t('basis.label.spouseStar'), value: t('basis.notShown')};
+      return {
+        label: t('basis.label.spouseStar'),
+        value: value === 'hidden' ? t('basis.hiddenOnly') : t('basis.notShown'),
+      };
     }
     const label = t('basis.label.spouseStarCell', {
       cell: describeCell(t, cell),
@@ -112,12 +117,12 @@ const FACT_DESCRIBERS = {
       [period.stem, period.branch],
       `tenGod.${value}`,
     ),
-  nextPeriod: (t, {value, period, parameters}) =>
+  nextPeriod: (t, {tenGodGroup, period, parameters}) =>
     describeTerm(
       t,
       t('basis.label.period.next', parameters),
       [period.stem, period.branch],
-      `tenGodGroup.${value}`,
+      `tenGodGroup.${tenGodGroup}`,
     ),
   voidYears: (t, {branches, parameters}) => ({
     label: t('basis.label.voidYears'),
@@ -128,7 +133,8 @@ const FACT_DESCRIBERS = {
 
 /**
  * Returns `{label, value}` for `fact`. Where they apply, it adds `characters`, the stems and
- * branches read, and `termId`, the glossary entry that explains the value.
+ * branches read, `caption` and `uncaptionedValue`, the two parts of an English value, and
+ * `termId`, the glossary entry that explains the value.
  */
 export function describeFact(t, fact) {
   return FACT_DESCRIBERS[fact.type](t, fact);

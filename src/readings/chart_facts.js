@@ -179,6 +179,10 @@ export function getSpouseStarPositionFact(chart) {
       return {type, value: position, stem, tenGod, cells: [{position, part}]};
     }
   }
+  // Inactive hidden stems count towards the share, so a star that is not shown can still be ample.
+  if (getSpouseStarLevelFact(chart).value !== 'low') {
+    return {type, value: 'hidden', cells: []};
+  }
   const value = chart.pillars.hour ? 'none' : 'noneInThreePillars';
   return {type, value, cells: []};
 }

@@ -1,3 +1,4 @@
+import {last} from 'es-toolkit/array/last';
 import {range} from 'es-toolkit/math/range';
 import {sumBy} from 'es-toolkit/math/sumBy';
 import {getMainStem} from '../bazi/hidden_stems';
@@ -94,7 +95,7 @@ export function readMarriage(chart, today) {
 /** Returns the text of a bond year's reason in the language of the translator `t`. */
 export function describeBondReason(t, {type, characters}) {
   // In a relation, the last character is the day pillar's.
-  const character = characters.at(-1);
+  const character = last(characters);
   return t(`marriage.reasons.${type}`, {
     character,
     caption: formatCaption(t, [character]),

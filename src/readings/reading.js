@@ -24,16 +24,21 @@ export function buildReading(keyPrefix, factsByPassage) {
 
 /**
  * Returns the text of `reading`, a topic or a spouse profile, in the language of the translator
- * `t`: `{title, headline, passages, basisLine}`.
+ * `t`: `{title, headline, passages}`.
  */
-export function describeReading(t, {titleKey, headlineKey, passages, basis}) {
+export function describeReadingBody(t, {titleKey, headlineKey, passages}) {
   return {
     title: t(titleKey),
     headline: t(headlineKey),
     passages: passages.map(({key, parameters}) => t(key, parameters)),
-    basisLine: formatBasisLine(
-      t,
-      basis.map(fact => describeFact(t, fact)),
-    ),
+  };
+}
+
+/** Returns the result of describeReadingBody with `basisLine`, the basis as one line. */
+export function describeReading(t, reading) {
+  const items = reading.basis.map(fact => describeFact(t, fact));
+  return {
+    ...describeReadingBody(t, reading),
+    basisLine: formatBasisLine(t, items),
   };
 }

@@ -1,18 +1,21 @@
 // The facts that depend on the date. They have the shape described in chart_facts.js.
-import {calculateLuck, findLuckPeriod} from '../bazi/luck';
+import {
+  calculateLuck,
+  findCurrentLuckPeriod,
+  findLuckPeriod,
+} from '../bazi/luck';
 import {getYearPillar} from '../bazi/pillars';
 import {deriveTenGod, getTenGod} from '../bazi/ten_gods';
-import {calculateAge, getYear} from '../utils/dates';
+import {getYear} from '../utils/dates';
 
 const VOID_YEAR_COUNT = 2;
 
 /** Returns the period in force on `today`, or the first one for a birth after `today`. */
 function selectPeriod(chart, today) {
-  const age = calculateAge(chart.birthDate, today);
-  if (age === null) {
+  const period = findCurrentLuckPeriod(chart, today);
+  if (period === null) {
     return {period: calculateLuck(chart).periods[0], periodType: 'first'};
   }
-  const period = findLuckPeriod(chart, age);
   return {period, periodType: period.number === 0 ? 'beforeStart' : 'current'};
 }
 
@@ -28,12 +31,18 @@ export function getCurrentPeriodFact(chart, today) {
   };
 }
 
+/** A group lasts for two periods, so the next period either changes the theme or continues it. */
 export function getNextPeriodFact(chart, today) {
-  const {endAge} = selectPeriod(chart, today).period;
-  const period = findLuckPeriod(chart, endAge + 1);
+  const getGroup = ({stem}) => deriveTenGod(chart.dayMaster, stem).tenGodGroup;
+  const currentPeriod = selectPeriod(chart, today).period;
+  const period = findLuckPeriod(chart, currentPeriod.endAge + 1);
+  const tenGodGroup = getGroup(period);
+  const transition =
+    tenGodGroup === getGroup(currentPeriod) ? 'continuing' : 'changing';
   return {
     type: 'nextPeriod',
-    value: deriveTenGod(chart.dayMaster, period.stem).tenGodGroup,
+    value: `${transition}.${tenGodGroup}`,
+    tenGodGroup,
     period,
     parameters: {age: period.startAge},
     cells: [],

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {describeFact, formatBasisItem} from '../../readings/basis';
 import {MIN_TARGET_SIZE, SPACING} from '../../theme/metrics';
+import {useLanguage} from '../app_context';
 import FactRow from '../cells/fact_row';
 import ElementText from '../chart/element_text';
 import TermButton from '../glossary/term_button';
@@ -10,16 +11,17 @@ import MiniBoard from './mini_board';
 
 function BasisRow({fact}) {
   const {t} = useTranslation();
+  const hasCaption = useLanguage() === 'en';
   const item = describeFact(t, fact);
   const rowProps = {'aria-label': formatBasisItem(t, item), style: styles.row};
   const content = (
-    <FactRow label={item.label}>
+    <FactRow label={item.label} detail={hasCaption && item.caption}>
       <AppText align="right" style={styles.value}>
         {item.characters && (
           <ElementText characters={item.characters} variant="heading" />
         )}
         {item.characters && ' '}
-        {item.value}
+        {item.uncaptionedValue ?? item.value}
       </AppText>
     </FactRow>
   );
@@ -50,8 +52,8 @@ export default function BasisPanel({chart, basis}) {
           </AppText>
         )}
       </View>
-      {basis.map(fact => (
-        <BasisRow key={fact.type} fact={fact} />
+      {basis.map((fact, index) => (
+        <BasisRow key={index} fact={fact} />
       ))}
     </View>
   );

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {describeReading} from '../../readings/reading';
+import {describeReadingBody} from '../../readings/reading';
 import {SPACING} from '../../theme/metrics';
 import {rowStyles} from '../cells/row_styles';
 import Touchable from '../controls/touchable';
@@ -15,7 +15,7 @@ import BasisPanel from './basis_panel';
 export default function ReadingCard({chart, reading, testID}) {
   const {t} = useTranslation();
   const [isBasisShown, setIsBasisShown] = useState(false);
-  const {title, headline, passages} = describeReading(t, reading);
+  const {title, headline, passages} = describeReadingBody(t, reading);
   return (
     <CardList testID={testID}>
       <View style={styles.text}>

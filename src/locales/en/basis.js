@@ -12,6 +12,7 @@ export default {
   unknown: 'Unknown',
   noRelation: 'No clash or combination',
   notShown: 'Not on the surface',
+  hiddenOnly: 'Only within the branches',
   cell: {
     stem: '{{position}} stem',
     branch: '{{position}} branch',

@@ -47,6 +47,8 @@ export default {
         'The star first appears in the month pillar, where you meet the world. Work and study are the likeliest common ground, and you see the best in each other when you have a task to share.',
       day: 'The star sits in the day pillar, the spouse’s own seat. The bond is found close to home, and it grows in uneventful hours spent with only each other.',
       hour: 'The star appears in the hour pillar, which looks to the future. This is a bond that ripens with time, helped along by shared pastimes and talk of what is still to come.',
+      hidden:
+        'The star is stored within the branches, out of plain sight. You tend to discover how much someone matters as you get to know them, and the years that bring the star round help the bond take shape.',
       none: 'The star does not show on the surface of your chart; that is true of about one person in five, and does not mean going without. No one setting is marked out, so the years that bring the star round are your openings to form or deepen a bond.',
       noneInThreePillars:
         'The star does not show on the surface of the three known pillars, which does not mean going without. A birth time might yet reveal it, and the years that bring it round are openings to form or deepen a bond.',

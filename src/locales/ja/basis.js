@@ -12,6 +12,7 @@ export default {
   unknown: '不明',
   noRelation: '冲・支合なし',
   notShown: '表に出ていません',
+  hiddenOnly: '表に出ず、地支の内にあります',
   cell: {
     stem: '{{position}}の天干',
     branch: '{{position}}の地支',

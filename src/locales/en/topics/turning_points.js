@@ -32,16 +32,30 @@ export default {
     directResource: `${PERIOD} favours good teachers and chances to learn. Results may be slow to show, but what you take in here will support you for a long time.`,
   },
   nextPeriod: {
-    companion:
-      'The next threshold comes at {{age}}, opening a decade that turns on independence and the company of equals. Between now and then, think about what you would like to put your own name to.',
-    output:
-      'From the age of {{age}}, the theme for a decade is expression. Keep hold of whatever moves you in the meantime, as it will be your material.',
-    wealth:
-      'The period that begins at {{age}} centres on dealings with people and on tangible results. Ties made before then are likely to bring in the harvest.',
-    officer:
-      'At {{age}} you enter ten years shaped by the roles others entrust to you. It is worth working out beforehand which ones you would be glad to accept.',
-    resource:
-      'The decade from {{age}} is for deepening what you know and tending your inner life. A subject you have always meant to explore may be the way in.',
+    changing: {
+      companion:
+        'The next threshold comes at {{age}}, opening a decade that turns on independence and the company of equals. Between now and then, think about what you would like to put your own name to.',
+      output:
+        'From the age of {{age}}, the theme for a decade is expression. Keep hold of whatever moves you in the meantime, as it will be your material.',
+      wealth:
+        'The period that begins at {{age}} centres on dealings with people and on tangible results. Ties made before then are likely to bring in the harvest.',
+      officer:
+        'At {{age}} you enter ten years shaped by the roles others entrust to you. It is worth working out beforehand which ones you would be glad to accept.',
+      resource:
+        'The decade from {{age}} is for deepening what you know and tending your inner life. A subject you have always meant to explore may be the way in.',
+    },
+    continuing: {
+      companion:
+        'Independence and the company of equals remain the theme for another decade from {{age}}. Use the turn to reconsider what you do alone and what you do with others.',
+      output:
+        'Your luck period changes at {{age}}, but expression stays at its centre. Take what you have developed by then and try it in another form, or before another audience.',
+      wealth:
+        'People and tangible results are still the theme in the period that begins at {{age}}. Choose afresh what to expand and what to tend, and the two decades will build on each other.',
+      officer:
+        'Others go on entrusting you with roles in the decade from {{age}}. What they ask of you will change, so decide at that point which duties to keep and which to hand on.',
+      resource:
+        'The season of learning runs on for ten more years from {{age}}. A different teacher or a different method can join up all that you have gathered by then.',
+    },
   },
   voidYears: {
     consecutive:
