@@ -128,7 +128,26 @@ it('keeps the result of the latest mapping when checks overlap', async () => {
   importer.mapColumn(6, null);
   await finishAction(importer.mapColumn(2, null));
 
+  expect(importer.preview.invalid).toHaveLength(300);
+});
+
+it('discards a check that ends after the import was reset', async () => {
+  const {importer} = await previewSheet(buildSampleSheet(300));
+
+  const pendingCheck = importer.checkRows();
+  importer.resetImport();
+  await finishAction(pendingCheck);
+
   expect(importer.preview).toBeNull();
+});
+
+it('writes nothing while two columns are mapped to one field', async () => {
+  const {services, importer} = await previewSheet(SAMPLE_SHEET);
+  await finishAction(importer.mapColumn(6, 'birthDate'));
+
+  await finishAction(importer.confirmImport());
+
+  expect(listStoredRecords(services.storage, 'client')).toEqual([]);
 });
 
 it('keeps the preview when the picker is cancelled', async () => {

@@ -22,6 +22,7 @@ test('csv import', async ({app, page, captureScreen}) => {
   await pickCsvFile(app, SAMPLE_SHEET);
   await captureScreen('csv_preview');
   await page.getByText(app.t('csv.columns.footer')).scrollIntoViewIfNeeded();
+  await captureScreen('csv_columns');
   await app.setStorageFault('full');
   await confirmImport(app, 4);
   await captureScreen('csv_write_failed');

@@ -40,7 +40,11 @@ const CsvImporter = types
     },
 
     get canConfirm() {
-      return self.activity === null && self.preview?.new.length > 0;
+      return (
+        self.activity === null &&
+        self.mappingErrors.length === 0 &&
+        self.preview?.new.length > 0
+      );
     },
   }))
   .actions(self => {
@@ -143,19 +147,15 @@ const CsvImporter = types
         return self.checkRows();
       },
 
-      /** Rebuilds `preview`, which is null while the mapping has errors. */
+      /** Rebuilds `preview` with the current mapping, default prefecture and clients. */
       checkRows: flow(function* () {
         const isLatestTask = startTask('checking');
-        let preview = null;
-        if (self.mappingErrors.length === 0) {
-          preview = yield buildPreview(self.table, {
-            mapping: self.mapping,
-            defaultPrefectureCode: self.defaultPrefectureCode,
-            clients: getRoot(self).clients.all,
-            onProgress: fraction =>
-              isLatestTask() && self.setProgress(fraction),
-          });
-        }
+        const preview = yield buildPreview(self.table, {
+          mapping: self.mapping,
+          defaultPrefectureCode: self.defaultPrefectureCode,
+          clients: getRoot(self).clients.all,
+          onProgress: fraction => isLatestTask() && self.setProgress(fraction),
+        });
         if (isLatestTask()) {
           self.preview = preview;
           self.activity = null;
