@@ -20,7 +20,7 @@ import {
   renderPassage,
 } from './markup/prose';
 import {markup, trustMarkup} from './markup/template';
-import {renderTwinBoards} from './markup/twin_boards';
+import {renderRelations, renderTwinBoards} from './markup/twin_boards';
 
 /** The margin on each of the four sides of a page. */
 export const PAGE_MARGIN_POINTS = 46;
@@ -46,6 +46,7 @@ const BLOCK_RENDERERS = {
   month: renderMonth,
   bondTimeline: renderBondTimeline,
   twinBoards: renderTwinBoards,
+  relations: renderRelations,
   nameCharacters: renderNameCharacters,
 };
 

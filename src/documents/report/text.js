@@ -1,4 +1,4 @@
-const RULE = '─'.repeat(20);
+const RULE = '─'.repeat(16);
 const INDENT = '  ';
 
 function joinWords(words) {
@@ -38,8 +38,8 @@ function formatBoardColumn(column, rowLabels) {
     tile.isActive ? `[${formatTiles([tile])}]` : formatTiles([tile]),
   );
   const details = [
-    `${rowLabels.stem}: ${joinFields([column.stem.character, column.stemRole])}`,
-    `${rowLabels.hiddenStems}: ${joinFields([joinWords(hiddenStems), column.branchTenGod])}`,
+    `${rowLabels.stem}: ${column.stem.character} | ${rowLabels.tenGod}: ${column.stemRole}`,
+    `${rowLabels.hiddenStems}: ${joinWords(hiddenStems)} | ${rowLabels.tenGod}: ${column.branchTenGod}`,
     `${rowLabels.lifeStage}: ${column.lifeStage}`,
   ];
   return joinLines([
@@ -79,7 +79,7 @@ const BLOCK_FORMATTERS = {
     text,
   ],
   notice: ({text}) => [`※ ${text}`],
-  facts: ({facts}) => facts.map(formatFact),
+  facts: ({title, facts}) => [title && `◆ ${title}`, ...facts.map(formatFact)],
   board: ({columns, rowLabels, facts}) => [
     joinParagraphs([
       ...columns.map(column => formatBoardColumn(column, rowLabels)),
@@ -104,16 +104,12 @@ const BLOCK_FORMATTERS = {
     advice,
   ],
   bondTimeline: ({introduction, notes}) => [introduction, ...notes],
-  twinBoards: ({headline, sides, relationsTitle, relations, notes}) => [
-    joinParagraphs([
-      headline,
-      ...sides.map(formatSide),
-      joinLines([
-        relationsTitle,
-        ...relations.map(({text}) => INDENT + text),
-        ...notes,
-      ]),
-    ]),
+  twinBoards: ({headline, sides}) => [
+    joinParagraphs([headline, ...sides.map(formatSide)]),
+  ],
+  relations: ({relations, notes}) => [
+    ...relations.map(({text}) => text),
+    ...notes,
   ],
   nameCharacters: ({parts, note}) => [
     ...parts.map(characters =>

@@ -69,10 +69,10 @@ export function renderBalance({
   );
   return markup`
     <div class="columns">
-      <div class="cycle">
+      <figure class="cycle">
         ${renderCycle(shares, diagramLabel)}
         <div class="legend">${legendItems}</div>
-      </div>
+      </figure>
       <div class="fill">
         <h3 class="strength">${strength} ${renderTag(badge)}</h3>
         ${shares.map(share => renderShare(share, fullBarPercent))}

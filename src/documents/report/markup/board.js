@@ -1,5 +1,5 @@
 import {MISSING_VALUE} from '../blocks';
-import {renderBadge, renderTag, renderTile} from './parts';
+import {renderBadge, renderFact, renderTag, renderTile} from './parts';
 import {markup} from './template';
 
 function renderHiddenStems({isKnown, hiddenStems}) {
@@ -47,7 +47,5 @@ export function renderBoard({rowLabels, columns, facts}) {
       </tr>
       ${rows}
     </table>
-    <div class="legend">
-      ${facts.map(({label, value}) => markup`<span>${label}<span class="value">${value}</span></span>`)}
-    </div>`;
+    <div class="legend">${facts.map(renderFact)}</div>`;
 }

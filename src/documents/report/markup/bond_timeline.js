@@ -38,13 +38,15 @@ export function renderBondTimeline({
   const {width, height, baselineY, bars} = buildBondTimeline(years);
   return markup`
     <p>${introduction}</p>
-    <svg class="diagram bond-timeline" viewBox="0 0 ${width} ${height}" role="img" aria-label="${diagramLabel}">
-      ${bars.map(bar => renderYear(bar, baselineY))}
-    </svg>
-    <div class="legend">
-      ${renderLegendItem(legend.bondYear, renderBar({x: 0, y: 0, width: 8, height: 12}, true))}
-      ${renderLegendItem(legend.otherYear, renderBar({x: 0, y: 5, width: 8, height: 7}, false))}
-      ${renderLegendItem(legend.voidYear, renderVoidMarker(4, 6, 3.25))}
-    </div>
+    <figure>
+      <svg class="diagram bond-timeline" viewBox="0 0 ${width} ${height}" role="img" aria-label="${diagramLabel}">
+        ${bars.map(bar => renderYear(bar, baselineY))}
+      </svg>
+      <div class="legend">
+        ${renderLegendItem(legend.bondYear, renderBar({x: 0, y: 0, width: 8, height: 12}, true))}
+        ${renderLegendItem(legend.otherYear, renderBar({x: 0, y: 5, width: 8, height: 7}, false))}
+        ${renderLegendItem(legend.voidYear, renderVoidMarker(4, 6, 3.25))}
+      </div>
+    </figure>
     <div class="ruled">${notes.map(renderFootnote)}</div>`;
 }

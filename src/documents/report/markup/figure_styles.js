@@ -14,6 +14,8 @@ ${ELEMENT_RULES}
   width: var(--tile); height: var(--tile); border-radius: 22%; background: var(--tint);
   font: 600 calc(var(--tile) * 0.62) / calc(var(--tile) * 0.96) var(--serif); text-align: center;
 }
+.tile.unknown {font-family: var(--sans); font-size: 14px; font-weight: normal}
+.unknown text {font-size: 14px}
 .tiles {display: flex; justify-content: center; gap: 4px}
 .en .tiles .captioned-tile {width: 44px}
 .tag {
@@ -28,6 +30,11 @@ ${ELEMENT_RULES}
 .columns {display: flex; align-items: center; gap: 24px}
 .legend {display: flex; flex-wrap: wrap; justify-content: center; gap: 2px 18px; margin-top: 8px}
 .legend > span {display: flex; align-items: center; gap: 6px}
+.facts {
+  display: flex; align-items: center; gap: 14px; margin-top: 10px; padding: 6px 12px;
+}
+.facts h3 {max-width: 62px; line-height: 1.3}
+.facts .legend {justify-content: flex-start; gap: 1px 14px; margin: 0; font-size: 9.5px}
 .value {color: ${COLORS.text}}
 
 svg {color: ${COLORS.accent}}
@@ -35,6 +42,7 @@ svg * {fill: currentColor; text-anchor: middle}
 .diagram {display: block; width: 100%; margin: 0 auto; overflow: visible}
 .sample {flex: none}
 .line {fill: none; stroke: currentColor}
+.frame {fill: none; stroke: ${COLORS.border}}
 .tinted {fill: var(--tint)}
 .outlined {stroke: ${COLORS.accent}; stroke-width: 2}
 .muted {color: ${COLORS.textSecondary}}
@@ -43,8 +51,9 @@ svg * {fill: currentColor; text-anchor: middle}
 .emphasized {color: ${COLORS.text}; font-weight: bold}
 
 .board {--tile: 56px; width: 82%; margin-left: 5%; text-align: center}
-.en .board {--tile: 48px}
+.en .board {--tile: 45px}
 .board td, .board th {padding: 3px 0}
+.en .board td {padding: 2px 0}
 .board .corner {width: 56px}
 .board th[scope=row] {text-align: left}
 .board .badge {font-size: 11.5px}
@@ -54,7 +63,7 @@ svg * {fill: currentColor; text-anchor: middle}
 }
 
 .cycle {width: 44%}
-.cycle .diagram {max-width: 220px}
+.cycle .diagram {max-width: 204px}
 .strength {margin-bottom: 4px; font-size: 17px}
 .share {display: flex; align-items: center; gap: 8px; padding: 3px 0; font-size: 14px}
 .share-name {width: 32px; font-size: 11px; white-space: nowrap}
@@ -92,12 +101,17 @@ svg * {fill: currentColor; text-anchor: middle}
 .bond-timeline {max-width: 560px; margin-bottom: -18px}
 
 .pair-headline {margin-bottom: 10px; color: ${COLORS.accent}; font-size: 18px; text-align: center}
-.twin-boards {flex: none; width: 56%}
-.pair-names {display: flex; align-items: flex-end; gap: 10%; margin-bottom: 8px; font: 600 15px/1.4 var(--serif)}
-.pair-names > div {flex: 1; min-width: 0; text-align: center}
-.pair-names .honorific {font-size: 0.8em}
-.relation {display: flex; align-items: center; gap: 10px; padding: 5px 0; font-size: 10.5px}
-.relation + .relation {border-top: 1px solid ${COLORS.border}}
+.twin-boards {display: flex; gap: 16px; padding: 0 4%}
+.pair-diagram {flex: none; width: 75%}
+.pair-names {
+  display: flex; flex-direction: column; justify-content: space-around; gap: 76px;
+  font: 600 17px/1.4 var(--serif); text-align: center;
+}
+.pair-names .honorific {font-size: 0.7em}
+.pair-names .long-name {font-size: 10px}
+.relation {
+  display: flex; align-items: center; gap: 12px; padding: 3px 12px; font-size: 11.5px;
+}
 
 .name-characters, .name-part {display: flex; flex-wrap: wrap; justify-content: center}
 .name-characters {gap: 8px 32px; padding: 14px}

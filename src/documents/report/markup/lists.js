@@ -1,5 +1,11 @@
 import {range} from 'es-toolkit/math/range';
-import {renderBadge, renderFootnote, renderTag, renderTile} from './parts';
+import {
+  renderBadge,
+  renderFact,
+  renderFootnote,
+  renderTag,
+  renderTile,
+} from './parts';
 import {markup} from './template';
 
 const MAX_FULL_SIZE_CHARACTER_COUNT = 8;
@@ -30,12 +36,12 @@ export function renderEntry({
     </div>`;
 }
 
-export function renderFacts({facts}) {
-  const rows = facts.map(
-    ({label, value}) =>
-      markup`<tr><th scope="row">${label}</th><td>${value}</td></tr>`,
-  );
-  return markup`<table class="facts">${rows}</table>`;
+export function renderFacts({title, facts}) {
+  return markup`
+    <div class="card facts">
+      ${title && markup`<h3 class="passage-label">${title}</h3>`}
+      <div class="legend fill">${facts.map(renderFact)}</div>
+    </div>`;
 }
 
 function renderLuckPeriod({label, tiles, tenGod, isCurrent}) {
@@ -49,7 +55,7 @@ function renderLuckPeriod({label, tiles, tenGod, isCurrent}) {
 
 export function renderLuckOverview({periods, start, note}) {
   return markup`
-    <div class="periods">${periods.map(renderLuckPeriod)}</div>
+    <figure class="periods">${periods.map(renderLuckPeriod)}</figure>
     <div class="legend ruled"><span>${start}</span><span>${note}</span></div>`;
 }
 

@@ -12,7 +12,7 @@ body {
   --serif: "Hiragino Mincho ProN", "Noto Serif CJK JP", serif;
   --sans: "Hiragino Sans", "Noto Sans CJK JP", sans-serif;
   color: ${COLORS.text}; font: 12px/1.5 var(--sans);
-  line-break: strict; overflow-wrap: break-word;
+  padding: 0 1px; line-break: strict; overflow-wrap: break-word;
 }
 body.en {
   --serif: Charter, "Noto Serif", "Hiragino Mincho ProN", "Noto Serif CJK JP", serif;
@@ -46,7 +46,7 @@ header {text-align: center}
 }
 .en .document-title {font-size: 12px; letter-spacing: 0.28em; text-indent: 0.28em; text-transform: uppercase}
 h1 {margin: 2px 0; font-size: 34px; line-height: 1.4}
-.long-name {font-size: 0.65em}
+.long-name {font-size: 20px}
 .honorific {font-size: 0.58em}
 .birth {color: ${COLORS.textSecondary}; font-size: 13px}
 footer {
@@ -74,11 +74,5 @@ h2 {margin-bottom: 14px; padding-bottom: 5px; border-bottom: 1px solid; font-siz
 .letter p {font-size: 13.5px; line-height: 2}
 .letter p + p {margin-top: 12px}
 .signature {margin-top: 12px; font: 600 14px/1.5 var(--serif); text-align: right; break-before: avoid}
-#conditions h2 {margin-bottom: 0; font-size: 14px}
-.facts th, .facts td {
-  padding: 4px 0; border-bottom: 1px solid ${COLORS.border};
-  font-size: 10.5px; text-align: left; vertical-align: top;
-}
-.facts th {width: 26%}
-.facts tr:last-child > * {border-bottom: 0}
+#conditions h2 {margin: 0; padding: 0; border: 0; font-size: 14px}
 `;

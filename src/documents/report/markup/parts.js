@@ -25,6 +25,10 @@ export function renderBadge(label) {
   return label && markup`<span class="tag badge">${label}</span>`;
 }
 
+export function renderFact({label, value}) {
+  return markup`<span>${label}<span class="value">${value}</span></span>`;
+}
+
 export function renderFootnote(text) {
   return text && markup`<div class="footnote">${text}</div>`;
 }

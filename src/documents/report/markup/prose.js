@@ -7,7 +7,7 @@ function renderSubheading({title, note, summary}) {
       <h3>${title}</h3>
       <div class="secondary">${note}</div>
     </div>
-    ${summary && markup`<p class="summary">${summary}</p>`}`;
+    ${summary && markup`<p>${summary}</p>`}`;
 }
 
 /** Renders the headings that must stay on the page on which `block` starts. */

@@ -12,7 +12,7 @@ import {
   buildTile,
   describeStemRole,
 } from '../blocks';
-import {listTimeFacts} from './conditions';
+import {listMethodFacts, listTimeFacts} from './conditions';
 
 const UNKNOWN_PILLAR_DETAILS = {
   stemRole: MISSING_VALUE,
@@ -46,7 +46,7 @@ function buildColumn(t, position, pillar) {
   };
 }
 
-export function buildChartBlocks({t, chart}) {
+export function buildChartBlocks({t, client, chart}) {
   const voidFact = {
     label: t('board.voidBranches'),
     value: joinParts(
@@ -56,13 +56,28 @@ export function buildChartBlocks({t, chart}) {
   };
   const board = {
     type: 'board',
-    rowLabels: t('board.rows', {returnObjects: true}),
+    rowLabels: {
+      tenGod: t('board.rows.tenGod'),
+      stem: t('board.rows.stem'),
+      branch: t('board.rows.branch'),
+      hiddenStems: t('board.rows.hiddenStems'),
+      lifeStage: t('board.rows.lifeStage'),
+    },
     columns: DISPLAY_POSITIONS.map(position =>
       buildColumn(t, position, chart.pillars[position]),
     ),
     facts: [voidFact, ...listTimeFacts(t, chart)],
   };
-  return [board, ...describeBoundaryNotices(t, chart).map(buildNotice)];
+  const conditions = {
+    type: 'facts',
+    title: t('report.sections.conditions'),
+    facts: listMethodFacts(t, chart, client),
+  };
+  return [
+    board,
+    conditions,
+    ...describeBoundaryNotices(t, chart).map(buildNotice),
+  ];
 }
 
 function buildElementShare(t, chart, element) {

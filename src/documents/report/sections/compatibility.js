@@ -60,9 +60,13 @@ export function buildCompatibilityBlocks({t, client, chart, partner}) {
     headline,
     sides: [buildSide(t, {client, chart}), buildSide(t, partner)],
     diagramLabel: t('report.twinBoardsLabel'),
-    relationsTitle: t('compare.relationsTitle'),
+    relations,
+  };
+  const relationList = {
+    type: 'relations',
+    heading: {title: t('compare.relationsTitle')},
     relations: relations.map(relation => ({
-      ...relation,
+      type: relation.type,
       text: describePairRelation(t, relation, names),
     })),
     notes: [
@@ -72,6 +76,7 @@ export function buildCompatibilityBlocks({t, client, chart, partner}) {
   };
   return [
     twinBoards,
+    relationList,
     ...sections.flatMap(section => buildSummaryBlocks(t, section)),
   ];
 }

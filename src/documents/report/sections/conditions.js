@@ -4,21 +4,27 @@ import {
   describeCalculationMethod,
   describeDaylightSaving,
   describeSolarTime,
+  describeSolarTimeLabel,
   describeTermEntry,
   describeTimeCorrection,
 } from '../../../readings/chart_conditions';
 import {buildNotice} from '../blocks';
 
+function hasTimeCorrection({solarTime, calculationMethod}) {
+  return solarTime !== null && calculationMethod.timeCorrection !== 'none';
+}
+
 function buildSolarTimeFact(t, chart) {
   if (!chart.solarTime) {
     return {label: t('basis.label.birthTime'), value: t('report.unknownTime')};
   }
+  const time = describeSolarTime(t, chart);
+  const offset = formatSignedMinutes(t, chart.solarTime.offsetMinutes);
   return {
-    label: t('board.solarTime.label'),
-    value: t('report.valueWithDetail', {
-      value: describeSolarTime(t, chart),
-      detail: formatSignedMinutes(t, chart.solarTime.offsetMinutes),
-    }),
+    label: describeSolarTimeLabel(t, chart),
+    value: hasTimeCorrection(chart)
+      ? t('report.valueWithDetail', {value: time, detail: offset})
+      : time,
   };
 }
 
@@ -40,23 +46,29 @@ export function listTimeFacts(t, chart) {
   ].filter(Boolean);
 }
 
-export function buildConditionBlocks({t, sections, client, chart}) {
-  const hasCalculatedSection = sections.some(id => id !== 'notes');
-  if (!hasCalculatedSection) {
-    return [];
-  }
-  const facts = [
+/** Returns the other inputs and the settings of the calculation, each `{label, value}`. */
+export function listMethodFacts(t, chart, client) {
+  return [
     {label: t('report.sex'), value: t(`clients.sex.${chart.sex}`)},
-    ...listTimeFacts(t, chart),
-    chart.solarTime && {
+    ...describeCalculationMethod(t, chart.calculationMethod),
+    hasTimeCorrection(chart) && {
       label: t('report.correction'),
       value: describeTimeCorrection(t, chart, client),
     },
-    ...describeCalculationMethod(t, chart.calculationMethod),
   ].filter(Boolean);
-  // The chart section prints the notices beside the pillars that they concern.
-  const notices = sections.includes('chart')
-    ? []
-    : describeBoundaryNotices(t, chart);
-  return [{type: 'facts', facts}, ...notices.map(buildNotice)];
+}
+
+/** The chart section states the conditions itself, and notes depend on no calculation. */
+export function buildConditionBlocks({t, sections, client, chart}) {
+  if (sections.includes('chart') || sections.every(id => id === 'notes')) {
+    return [];
+  }
+  const facts = [
+    ...listTimeFacts(t, chart),
+    ...listMethodFacts(t, chart, client),
+  ];
+  return [
+    {type: 'facts', facts},
+    ...describeBoundaryNotices(t, chart).map(buildNotice),
+  ];
 }

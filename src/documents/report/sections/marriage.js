@@ -23,7 +23,7 @@ function buildBondYearEntry(t, bondYear) {
     badge: t('marriage.bondYears.points', {points}),
     tags: [isVoid && t('terms.void')],
     text: reasons
-      .map(reason => `${describeBondReason(t, reason)} +${reason.points}`)
+      .map(reason => `${describeBondReason(t, reason)}\u00A0+${reason.points}`)
       .join(t('basis.separator')),
   });
 }
@@ -63,7 +63,7 @@ export function buildMarriageBlocks({t, today, chart}) {
     title: t('marriage.bondYears.title'),
     note: t('marriage.bondYears.range', {
       firstYear: years[0].year,
-      lastYear: years[years.length - 1].year,
+      lastYear: years.at(-1).year,
     }),
   };
   return [

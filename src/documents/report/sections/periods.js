@@ -18,7 +18,7 @@ import {
   describeMonthStart,
   describePassages,
 } from '../../../readings/period_text';
-import {buildEntry, buildFootnote, buildPillarTiles} from '../blocks';
+import {buildEntry, buildPillarTiles} from '../blocks';
 
 function buildLuckEntry(t, reading) {
   const {number, pillar, isCurrent, headlineKey} = reading;
