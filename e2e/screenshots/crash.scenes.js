@@ -12,13 +12,15 @@ function scriptRenderingError(page) {
   });
 }
 
-async function crashMountedSettings(page) {
-  await scriptRenderingError(page);
-  // Settings is still mounted, and renders again when the language is set.
-  await page.evaluate(async modulePath => {
-    const {default: i18n} = await import(modulePath);
-    i18n.changeLanguage(i18n.language);
-  }, `/@fs${process.cwd()}/src/locales/i18n.js`);
+/** Makes Date.parse throw, and opens the Today tab, which calls it in rendering. */
+async function crashWorkspace(app) {
+  await app.page.evaluate(() => {
+    console.error = () => {};
+    Date.parse = () => {
+      throw new Error('Scripted rendering error');
+    };
+  });
+  await app.selectTab('workspace.tabs.today');
 }
 
 test('crash recovery', async ({app, page, captureScreen}) => {
@@ -28,24 +30,20 @@ test('crash recovery', async ({app, page, captureScreen}) => {
   await captureScreen('crash_recovery');
 });
 
-test('crash recovery with unsaved text', async ({app, page, captureScreen}) => {
+test('crash recovery with unsaved text', async ({app, captureScreen}) => {
   await app.launch({clientCount: 1});
-  await app.selectTab('settings.title');
-  await app.selectTab('clients.title');
   await app.openClient('', 'notes');
   await app
     .getControl('textbox', 'notes.editorLabel')
     .fill('来年の転職の時期について相談。'.repeat(3400));
-  await crashMountedSettings(page);
+  await crashWorkspace(app);
   await captureScreen('crash_recovery_unsaved');
 });
 
-test('crash in presentation mode', async ({app, page, captureScreen}) => {
+test('crash in presentation mode', async ({app, captureScreen}) => {
   await app.launch({clientCount: 1});
-  await app.selectTab('settings.title');
-  await app.selectTab('clients.title');
   await app.openClient('');
   await app.selectMenuItem('presentation.start');
-  await crashMountedSettings(page);
+  await crashWorkspace(app);
   await captureScreen('crash_presentation');
 });
