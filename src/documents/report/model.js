@@ -1,4 +1,5 @@
 // A report is plain data whose text is final. html.js and text.js only lay it out.
+import {memoize} from 'es-toolkit/function/memoize';
 import {
   formatBirthDateTime,
   formatDate,
@@ -48,6 +49,12 @@ const BLOCK_BUILDERS = {
   conditions: buildConditionBlocks,
 };
 
+/** Translation is most of the cost of a report, and half of its lookups repeat an earlier key. */
+function memoizeTranslator(t) {
+  const translateKey = memoize(key => t(key));
+  return (key, options) => (options ? t(key, options) : translateKey(key));
+}
+
 function formatBirthplace(t, {prefectureCode, municipalityCode}) {
   const prefecture = formatPlaceName(t, prefectureCode);
   if (!municipalityCode) {
@@ -93,8 +100,8 @@ function buildHeader({t, today, client, businessName, logoDataUri}) {
  *   body keeps the original.
  */
 export function buildReport(input) {
-  const {t, sections} = input;
-  const chosenIds = REPORT_SECTIONS.filter(id => sections.includes(id));
+  const t = memoizeTranslator(input.t);
+  const chosenIds = REPORT_SECTIONS.filter(id => input.sections.includes(id));
   return {
     language: t('format.language'),
     header: buildHeader(input),
@@ -102,7 +109,7 @@ export function buildReport(input) {
       .map(id => ({
         id,
         title: t(`report.sections.${id}`),
-        blocks: BLOCK_BUILDERS[id](input),
+        blocks: BLOCK_BUILDERS[id]({...input, t}),
       }))
       .filter(({blocks}) => blocks.length > 0),
     disclaimer: t('report.disclaimer'),
