@@ -1,5 +1,6 @@
 import {DEFAULT_CALCULATION_METHOD} from '../../src/bazi/calculation_method';
 import i18n from '../../src/locales/i18n';
+import {exportBackup, restoreBackup} from '../support/backup';
 import {buildClient, buildId, buildPartner} from '../support/builders';
 import {
   createProServices,
@@ -48,6 +49,17 @@ it('keeps the message and a rewrite, unmarked, across an app update', async () =
     ...OWN_TEXT,
     needsReview: false,
   });
+});
+
+it('carries the message and a rewrite through a backup', async () => {
+  const zipBytes = await exportBackup(await launchWithEdits());
+  const app = await launchStore({services: createProServices()});
+
+  await restoreBackup(app, zipBytes);
+
+  const wording = await openWording(app.store);
+  expect(wording.message).toBe('Thank you');
+  expect(getWorkTopic(wording)).toMatchObject(OWN_TEXT);
 });
 
 it('gives another client none of the edits', async () => {
