@@ -65,6 +65,7 @@ function TopicEditor({route, workspace}) {
         name="body"
         label={t('reportBuilder.topicEditor.body')}
         maxLength={MAX_TOPIC_BODY_LENGTH}
+        rows={7}
       />
       {topic.isRewritten && (
         <Section title={t('reportBuilder.topicEditor.original')}>

@@ -4,7 +4,7 @@ import TextButton from '../../components/controls/text_button';
 import Row from '../../components/layout/row';
 import AppText from '../../components/text/app_text';
 import {SPACING} from '../../theme/metrics';
-import Checkbox, {CHECKBOX_SIZE} from './checkbox';
+import Checkbox, {CHECKBOX_LABEL_INSET} from './checkbox';
 
 /** The `description` is outside the checkbox, so that it stays legible when that is disabled. */
 export default function SectionRow({
@@ -53,7 +53,7 @@ const styles = StyleSheet.create({
   description: {
     marginTop: -SPACING.md,
     marginBottom: SPACING.md,
-    marginLeft: SPACING.lg + CHECKBOX_SIZE + SPACING.md,
+    marginLeft: CHECKBOX_LABEL_INSET,
     marginRight: SPACING.lg,
     pointerEvents: 'none',
   },

@@ -1,14 +1,14 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {rowStyles} from '../../components/cells/row_styles';
+import TextButton from '../../components/controls/text_button';
 import Touchable from '../../components/controls/touchable';
 import Icon from '../../components/icon';
 import Row from '../../components/layout/row';
-import Banner from '../../components/status/banner';
 import AppText from '../../components/text/app_text';
 import Badge from '../../components/text/badge';
 import {SPACING} from '../../theme/metrics';
-import Checkbox from './checkbox';
+import Checkbox, {CHECKBOX_LABEL_INSET} from './checkbox';
 
 /** `topic` is an item of ReportWording.describeTopics. */
 export default function TopicRow({topic, onToggle, onEdit, onMarkReviewed}) {
@@ -43,13 +43,14 @@ export default function TopicRow({topic, onToggle, onEdit, onMarkReviewed}) {
         </Touchable>
       </Row>
       {needsReview && (
-        <View style={styles.review}>
-          <Banner
-            message={t('reportBuilder.review.topic')}
-            actionLabel={t('reportBuilder.review.keep')}
-            onAction={onMarkReviewed}
+        <Row justify="space-between" gap={null} canWrap style={styles.review}>
+          <Badge tone="warning" label={t('reportBuilder.review.topic')} />
+          <TextButton
+            label={t('reportBuilder.review.keep')}
+            isBold
+            onPress={onMarkReviewed}
           />
-        </View>
+        </Row>
       )}
     </View>
   );
@@ -63,5 +64,9 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.md,
   },
   link: {flex: 1, paddingLeft: 0},
-  review: {paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md},
+  review: {
+    paddingLeft: CHECKBOX_LABEL_INSET,
+    paddingRight: SPACING.xs,
+    paddingBottom: SPACING.xs,
+  },
 });
