@@ -42,5 +42,5 @@ it('check 9: shares a PDF with the header and only the chosen sections', async (
   expect(html).toContain('働き方を考え直している。');
   expect(
     Array.from(html.matchAll(/<h2>(.+?)<\/h2>/g), match => match[1]),
-  ).toEqual(['Chart', 'Notes', 'Calculation conditions']);
+  ).toEqual(['Chart', 'Notes']);
 });
