@@ -32,7 +32,9 @@ test('two deleted records return from a real zip with their notes', async ({
     await app.selectMenuItem('clients.delete');
     await app.pressButton('common.delete');
   }
-  await expect(page.getByText('No clients yet')).toBeVisible();
+  await expect(
+    page.getByRole('heading', {name: 'No clients yet'}),
+  ).toBeVisible();
 
   await openBackup(app);
   await chooseBackupFile(app, zipPath);
