@@ -16,21 +16,13 @@ const UNTICKED_SECTIONS = [
   'marriage',
   'name',
 ];
-const MILLIMETRES_PER_POINT = 25.4 / 72;
 
-async function readPdf(download) {
-  const {extractText, getDocumentProxy, inspectPages} = await import('unpdf');
-  const pdf = await getDocumentProxy(
-    new Uint8Array(await readFile(await download.path())),
+/** Reads the downloaded file in `page`, because unpdf does not load on Node 20. */
+async function readPdf(page, download) {
+  return page.evaluate(
+    async base64 => (await import('/pdf_reader.js')).describePdf(base64),
+    await readFile(await download.path(), 'base64'),
   );
-  const [, , width, height] = (await pdf.getPage(1)).view;
-  return {
-    sizeMillimetres: [width, height].map(points =>
-      Math.round(points * MILLIMETRES_PER_POINT),
-    ),
-    text: (await extractText(pdf, {mergePages: true})).text,
-    imageCount: (await inspectPages(pdf)).pages[0].imageCount,
-  };
 }
 
 test('exports an A4 PDF with the header and only the chosen sections', async ({
@@ -51,7 +43,10 @@ test('exports an A4 PDF with the header and only the chosen sections', async ({
 
   const download = page.waitForEvent('download');
   await app.pressButton('reportBuilder.export.pdf');
-  const {sizeMillimetres, text, imageCount} = await readPdf(await download);
+  const {sizeMillimetres, text, imageCount} = await readPdf(
+    page,
+    await download,
+  );
 
   expect(sizeMillimetres).toEqual([210, 297]);
   expect(imageCount).toBe(1);
