@@ -61,17 +61,15 @@ test('csv faults', async ({app, captureScreen}) => {
 test('csv progress', async ({app, page, captureScreen}) => {
   await app.launch({billing: 'pro'});
   await openCsvImport(app);
-  await pickCsvFile(app, buildSampleSheet(20000));
-  await openRowGroup(app, 'new');
-  await app.pressButton('common.back');
+  await pickCsvFile(app, buildSampleSheet(1000));
   await page.evaluate(() => {
     const {storage} = window.previewServices;
     let writeCount = 0;
     storage.setMany = () =>
-      new Promise(resolve => writeCount++ < 12 && resolve());
+      new Promise(resolve => writeCount++ < 1 && resolve());
   });
-  await confirmImport(app, 20000);
-  await page.getByText('15%').waitFor();
+  await confirmImport(app, 1000);
+  await page.getByText('25%').waitFor();
   await captureScreen('csv_progress');
 });
 

@@ -1,3 +1,4 @@
+import {memoize} from 'es-toolkit/function/memoize';
 import {flow, getEnv, getRoot, types} from 'mobx-state-tree';
 import {formatClientLine, formatHeaderLine} from '../documents/csv/export';
 import {forEachInBatches} from '../utils/batches';
@@ -24,12 +25,18 @@ const CsvTransfer = types
       root.subscription.assertCanUse('csvExport');
       self.exportProgress = 0;
       try {
+        // Every line repeats the same few keys, and a lookup takes longer than a chart.
+        const translateKey = memoize(t);
         const lines = [formatHeaderLine(t)];
         yield forEachInBatches(
           root.clients.sorted,
           client =>
             lines.push(
-              formatClientLine(t, client, root.calculateClientChart(client)),
+              formatClientLine(
+                translateKey,
+                client,
+                root.calculateClientChart(client),
+              ),
             ),
           {costPerBatch: CLIENTS_PER_BATCH, onProgress: self.setExportProgress},
         );

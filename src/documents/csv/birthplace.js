@@ -7,6 +7,9 @@ const CITY_NAME_PATTERN = /[市区]$/;
 
 /** Reorders "Yokohama, Kanagawa" so that the prefecture comes first. */
 function toJapaneseOrder(text) {
+  if (!text.includes(',')) {
+    return text;
+  }
   const parts = text.replace(/,\s*japan$/i, '').split(/,\s*/);
   const {places, remainder} = matchPrefecture(parts[parts.length - 1]);
   return places.length > 0 && remainder === ''
@@ -32,10 +35,16 @@ function splitPrefecture(text) {
   };
 }
 
+function findMunicipalities(text, prefectureCode) {
+  const match = matchMunicipalities(text, prefectureCode);
+  return match.places.length > 0 ? match : null;
+}
+
 function resolveMunicipality(prefectureCode, localText) {
-  const match = [localText, localText.replace(COUNTY_PATTERN, '')]
-    .map(text => matchMunicipalities(text, prefectureCode))
-    .find(({places}) => places.length > 0);
+  // The whole text comes first, because the 郡 of 大和郡山市 does not end a county.
+  const match =
+    findMunicipalities(localText, prefectureCode) ??
+    findMunicipalities(localText.replace(COUNTY_PATTERN, ''), prefectureCode);
   if (match?.places.length > 1) {
     return {errorKey: 'csv.cellErrors.ambiguousMunicipality'};
   }

@@ -4,8 +4,9 @@ import {listMunicipalities, listPrefectures} from '../../utils/places';
 import {foldText} from '../../utils/text_folding';
 
 const MAX_PLACE_NAME_LENGTH = 40;
-const NAME_SUFFIXES = '都道府県市区町村';
-const SEPARATORS = ' \u3000\n,、，/／・(（';
+const PREFECTURE_SUFFIXES = new Set('都道府県');
+const MUNICIPALITY_SUFFIXES = new Set('市区町村');
+const SEPARATORS = new Set(' \u3000\n,、，/／・(（');
 const LEADING_SEPARATOR_PATTERN = /^[\s,、，/／・]+/;
 // Hyphens, and the macrons and circumflexes of long vowels.
 const IGNORED_MARK_PATTERN = /[-\u0302\u0304]/g;
@@ -71,11 +72,14 @@ const getMunicipalityIndex = memoize(prefectureCode =>
   ),
 );
 
-/** An abbreviation must be a whole word, so that 京都市 does not start with the prefecture 京都. */
-function matchLongestPrefix({names, abbreviations}, text) {
+/**
+ * A name ends with a word or with one of `suffixes`. An abbreviation must be a whole word, so that
+ * 京都市 does not start with the prefecture 京都.
+ */
+function matchLongestPrefix({names, abbreviations}, suffixes, text) {
   for (let end = Math.min(text.length, MAX_PLACE_NAME_LENGTH); end > 0; end--) {
-    const isWordEnd = end === text.length || SEPARATORS.includes(text[end]);
-    if (isWordEnd || NAME_SUFFIXES.includes(text[end - 1])) {
+    const isWordEnd = end === text.length || SEPARATORS.has(text[end]);
+    if (isWordEnd || suffixes.has(text[end - 1])) {
       const key = foldPlaceName(text.slice(0, end));
       const places = names.get(key) ?? (isWordEnd && abbreviations.get(key));
       if (places) {
@@ -91,7 +95,7 @@ function matchLongestPrefix({names, abbreviations}, text) {
 
 /** Returns `{places, remainder}`: the prefecture that `text` starts with, if any, and the rest. */
 export function matchPrefecture(text) {
-  return matchLongestPrefix(getPrefectureIndex(), text);
+  return matchLongestPrefix(getPrefectureIndex(), PREFECTURE_SUFFIXES, text);
 }
 
 /**
@@ -101,6 +105,7 @@ export function matchPrefecture(text) {
 export function matchMunicipalities(text, prefectureCode) {
   const {places, remainder} = matchLongestPrefix(
     getMunicipalityIndex(prefectureCode),
+    MUNICIPALITY_SUFFIXES,
     text,
   );
   // 川崎 names both 川崎市 and its ward 川崎区, and the city is true of either.
