@@ -132,7 +132,7 @@ export default {
   },
   mappingErrors: {
     missing:
-      'No column is set to “{{field}}”. Select one above, or add it to the file.',
+      'No column is set to “{{field}}”. Select one in the list of columns, or add it to the file.',
     repeated: 'More than one column is set to “{{field}}”. Keep only one.',
   },
   cellErrors: {

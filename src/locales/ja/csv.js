@@ -129,7 +129,7 @@ export default {
   },
   mappingErrors: {
     missing:
-      '「{{field}}」の列がありません。上で列を割り当てるか、ファイルに列を足してください。',
+      '「{{field}}」の列がありません。「列の割り当て」で選ぶか、ファイルに列を足してください。',
     repeated: '「{{field}}」の列が複数あります。1つだけにしてください。',
   },
   cellErrors: {
