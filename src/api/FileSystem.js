@@ -12,6 +12,9 @@ import {
 } from '@dr.pogodin/react-native-fs';
 import BlobUtil from 'react-native-blob-util';
 
+const BYTE_ORDER_MARK = '\uFEFF';
+const BYTE_ORDER_MARK_BASE64 = '77u/';
+
 /**
  * Files by absolute path. Contents go through blob-util, which hands strings straight to native
  * code; react-native-fs converts them in JavaScript, which takes seconds for a backup.
@@ -63,8 +66,14 @@ export default class FileSystem {
     return BlobUtil.fs.readFile(path, 'utf8');
   }
 
-  writeText(path, text) {
-    return BlobUtil.fs.writeFile(path, text, 'utf8');
+  async writeText(path, text) {
+    // iOS drops a leading BOM when it converts a string to an NSString, so the BOM goes as bytes.
+    if (text.startsWith(BYTE_ORDER_MARK)) {
+      await this.writeBase64(path, BYTE_ORDER_MARK_BASE64);
+      await this.appendText(path, text.slice(1));
+    } else {
+      await BlobUtil.fs.writeFile(path, text, 'utf8');
+    }
   }
 
   appendText(path, text) {
