@@ -27,32 +27,41 @@ export default function ContextMenu({actions, label, onPress, ...viewProps}) {
   const colors = useColors();
   const runAction = actionId =>
     actions.find(action => action.id === actionId)?.onPress();
+  const menuProps = {
+    actions: actions.map(action => toMenuAction(action, colors)),
+    isAnchoredToRight: true,
+    onPressAction: ({nativeEvent}) => runAction(nativeEvent.event),
+  };
 
+  if (!onPress) {
+    // In this mode VoiceOver sees only the MenuView, and none of its children.
+    return (
+      <MenuView
+        {...menuProps}
+        accessible
+        accessibilityRole="button"
+        accessibilityLabel={label}>
+        <View aria-hidden {...viewProps} />
+      </MenuView>
+    );
+  }
   return (
-    <MenuView
-      actions={actions.map(action => toMenuAction(action, colors))}
-      shouldOpenOnLongPress={Boolean(onPress)}
-      isAnchoredToRight
-      onPressAction={({nativeEvent}) => runAction(nativeEvent.event)}>
-      {onPress ? (
-        <Touchable
-          aria-label={label}
-          accessibilityActions={actions.map(({id, title}) => ({
-            name: id,
-            label: title,
-          }))}
-          onAccessibilityAction={({nativeEvent}) =>
-            runAction(nativeEvent.actionName)
-          }
-          onPress={onPress}
-          // Without a handler, releasing a long press would also call onPress.
-          onLongPress={noop}
-          delayLongPress={300}
-          {...viewProps}
-        />
-      ) : (
-        <View accessible role="button" aria-label={label} {...viewProps} />
-      )}
+    <MenuView {...menuProps} shouldOpenOnLongPress>
+      <Touchable
+        aria-label={label}
+        accessibilityActions={actions.map(({id, title}) => ({
+          name: id,
+          label: title,
+        }))}
+        onAccessibilityAction={({nativeEvent}) =>
+          runAction(nativeEvent.actionName)
+        }
+        onPress={onPress}
+        // Without a handler, releasing a long press would also call onPress.
+        onLongPress={noop}
+        delayLongPress={300}
+        {...viewProps}
+      />
     </MenuView>
   );
 }
