@@ -1,16 +1,22 @@
 // Checks what can be checked without Xcode or the Android SDK: that the native sources and
-// project files parse, that the Xcode project and the files on disk agree, and that both billing
-// modules export each method that JavaScript calls.
+// project files parse, that the Xcode project and the files on disk agree, that both billing
+// modules export each method that JavaScript calls, and that no library adds an Android permission.
 import {execFileSync} from 'node:child_process';
 import {existsSync, readFileSync} from 'node:fs';
 import {extname, join} from 'node:path';
 import kotlin from '@ast-grep/lang-kotlin';
 import swift from '@ast-grep/lang-swift';
 import {parse, registerDynamicLanguage} from '@ast-grep/napi';
-import {XMLValidator} from 'fast-xml-parser';
+import {XMLParser, XMLValidator} from 'fast-xml-parser';
 import xcode from 'xcode';
 
 const XCODE_PROJECT_PATH = 'ios/Yohashira.xcodeproj/project.pbxproj';
+const ANDROID_MANIFEST_PATH = 'android/app/src/main/AndroidManifest.xml';
+// Crashlytics needs these.
+const EXPECTED_PERMISSIONS = [
+  'android.permission.ACCESS_NETWORK_STATE',
+  'android.permission.INTERNET',
+];
 const BILLING_EXPORT_PATTERNS = {
   'ios/Yohashira/StoreBilling.swift': /@objc func (\w+)/g,
   'ios/Yohashira/StoreBillingBridge.m': /RCT_EXTERN_METHOD\((\w+)/g,
@@ -83,6 +89,34 @@ function findBillingExportErrors() {
   });
 }
 
+function listPermissions(manifestPath) {
+  const {manifest} = new XMLParser({
+    ignoreAttributes: false,
+    attributeNamePrefix: '',
+    removeNSPrefix: true,
+    isArray: tagName => tagName === 'uses-permission',
+  }).parse(readFileSync(manifestPath));
+  return manifest['uses-permission'] ?? [];
+}
+
+function findPermissionErrors() {
+  const removedNames = listPermissions(ANDROID_MANIFEST_PATH)
+    .filter(({node}) => node === 'remove')
+    .map(({name}) => name);
+  const knownNames = [...EXPECTED_PERMISSIONS, ...removedNames];
+  return Object.keys(JSON.parse(readFileSync('package.json')).dependencies)
+    .flatMap(packageName => [
+      `node_modules/${packageName}/android/src/main/AndroidManifest.xml`,
+      `node_modules/${packageName}/android/src/main/AndroidManifestNew.xml`,
+    ])
+    .filter(path => existsSync(path))
+    .flatMap(path =>
+      listPermissions(path)
+        .filter(({name}) => !knownNames.includes(name))
+        .map(({name}) => `${path}: adds ${name} to the app`),
+    );
+}
+
 const paths = execFileSync(
   'git',
   ['ls-files', '--cached', '--others', '--exclude-standard', 'ios', 'android'],
@@ -97,6 +131,7 @@ const errors = [
   ),
   ...findXcodeProjectErrors(paths),
   ...findBillingExportErrors(),
+  ...findPermissionErrors(),
 ];
 
 if (errors.length > 0) {
