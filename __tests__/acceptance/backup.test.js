@@ -12,6 +12,10 @@ import {
   buildPartner,
 } from '../support/builders';
 import {getSharedFile, setPickedFile} from '../support/file_services';
+import {
+  createPlatformShareServices,
+  selectBottomTab,
+} from '../support/platform';
 import {createProServices} from '../support/services';
 
 it('check 11: two deleted records return from a backup with their notes', async () => {
@@ -27,19 +31,19 @@ it('check 11: two deleted records return from a backup with their notes', async 
         }),
       ],
     },
-    services: createProServices(),
+    services: createProServices(createPlatformShareServices()),
   });
-  await pressButton(/^Settings/);
+  await selectBottomTab('Settings');
   await pressButton(/^Backup and restore/);
   await pressButton('Export backup');
   setPickedFile(services, getSharedFile(services).bytes);
   await pressButton('Back');
-  await pressButton(/^Clients/);
+  await selectBottomTab('Clients');
   await selectLongPressAction(/沢田/, 'Delete');
   await selectLongPressAction(/髙橋/, 'Delete');
   expect(screen.getByText('No clients yet')).toBeOnTheScreen();
 
-  await pressButton(/^Settings/);
+  await selectBottomTab('Settings');
   await pressButton(/^Backup and restore/);
   await pressButton('Choose backup file');
   await pressButton('Replace all data');

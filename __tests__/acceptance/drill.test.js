@@ -1,10 +1,13 @@
 import {screen} from '@testing-library/react-native';
-import {launchApp, pressButton} from '../support/app';
-import {answerTenGodQuestion, openTenGodDrill} from '../support/drill';
+import {launchApp, pressButton, pressControl} from '../support/app';
+import {answerTenGodQuestion} from '../support/drill';
+import {selectBottomTab} from '../support/platform';
 
 it('check 12: three right answers out of four give 75% and a streak of 1', async () => {
   await launchApp();
-  await openTenGodDrill();
+  await selectBottomTab('Learn');
+  await pressButton(/^Drill/);
+  await pressControl('radio', 'Ten gods');
 
   for (const isCorrect of [true, false, true, true]) {
     await answerTenGodQuestion({isCorrect});

@@ -17,7 +17,7 @@ function launchWithOneClient() {
   });
 }
 
-describe('stroke override', () => {
+describe('check 7: a stroke override', () => {
   let services;
 
   beforeEach(async () => {
@@ -47,7 +47,7 @@ describe('stroke override', () => {
   });
 });
 
-describe('compatibility without a partner', () => {
+describe('check 10: compatibility without a partner', () => {
   it('asks for another client', async () => {
     await launchWithOneClient();
 

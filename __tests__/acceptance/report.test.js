@@ -7,19 +7,23 @@ import {
 } from '../support/app';
 import {buildClient, buildNote} from '../support/builders';
 import {getSharedFile} from '../support/file_services';
+import {
+  createPlatformShareServices,
+  selectBottomTab,
+} from '../support/platform';
 import {readSharedText, selectReportBuilder} from '../support/report_builder';
 import {createProServices} from '../support/services';
 
 it('check 9: shares a PDF with the header and only the chosen sections', async () => {
   const services = await launchApp({
     records: {client: [buildClient()], note: [buildNote()]},
-    services: createProServices(),
+    services: createProServices(createPlatformShareServices()),
   });
-  await pressButton(/^Settings/);
+  await selectBottomTab('Settings');
   await pressButton(/^Business name and logo/);
   await enterText('Business name', '月見堂');
   await pressButton('Back');
-  await pressButton(/^Clients/);
+  await selectBottomTab('Clients');
   await openClient('沢田');
   await selectReportBuilder();
 
