@@ -11,6 +11,7 @@ import {AppContext, LanguageContext, useStore} from '../components/app_context';
 import {RecoverableTextContext} from '../components/hooks/use_recoverable_text';
 import ScreenFrame from '../components/layout/screen_frame';
 import LoadStatus from '../components/status/load_status';
+import UnsupportedDate from '../components/status/unsupported_date';
 import {createThemedStyles} from '../components/themed_styles';
 import i18n from '../locales/i18n';
 import {createRootStore} from '../stores/Root';
@@ -25,8 +26,18 @@ const AppContent = observer(function AppContent() {
       <ScreenFrame>
         <LoadStatus
           hasFailed={store.status === 'failed'}
+          failureKey={
+            store.isReloadPending ? 'common.reloadFailed' : 'common.loadFailed'
+          }
           onRetry={() => store.launch()}
         />
+      </ScreenFrame>
+    );
+  }
+  if (!store.calendar.isTodaySupported) {
+    return (
+      <ScreenFrame>
+        <UnsupportedDate />
       </ScreenFrame>
     );
   }

@@ -1,6 +1,6 @@
 import {addDisposer, getEnv, types} from 'mobx-state-tree';
 import {findTermEntry, getTermEntry} from '../bazi/solar_terms';
-import {MS_PER_MINUTE} from '../utils/dates';
+import {MS_PER_MINUTE, isSupportedDate} from '../utils/dates';
 import {toDeviceDate} from '../utils/device_date';
 
 /** The observable clock. It advances at the start of each minute, and so at midnight. */
@@ -8,6 +8,11 @@ const Calendar = types
   .model('Calendar')
   .volatile(() => ({now: 0, today: '', timerId: null}))
   .views(self => ({
+    /** Outside the supported years there are no solar terms, and dated records are invalid. */
+    get isTodaySupported() {
+      return isSupportedDate(self.today);
+    },
+
     get termMonthNumber() {
       return findTermEntry(self.now).monthNumber;
     },

@@ -28,6 +28,8 @@ const Root = types
       types.enumeration(['loading', 'ready', 'failed']),
       'loading',
     ),
+    // A restore has replaced the stored records, and memory does not hold them yet.
+    isReloadPending: false,
     calendar: types.optional(Calendar, {}),
     preferences: types.optional(Preferences, {}),
     subscription: types.optional(Subscription, {}),
@@ -82,6 +84,10 @@ const Root = types
           self.status = 'failed';
           return;
         }
+        if (self.isReloadPending) {
+          self.isReloadPending = false;
+          yield retireOldGeneration(database);
+        }
         self.status = 'ready';
         self.files.clearTransfers();
         // Lets the first screen render.
@@ -96,6 +102,7 @@ const Root = types
        * that a save that waited for the restore ends first, in the old generation.
        */
       reloadRecords: createExclusiveFlow(self, function* () {
+        self.isReloadPending = true;
         const workspaces = Array.from(self.workspaces.values());
         const openWorkspaces = workspaces.filter(
           ({status}) => status !== 'closed',
@@ -112,6 +119,7 @@ const Root = types
           self.status = 'failed';
           return;
         }
+        self.isReloadPending = false;
         self.searchIndex.build();
         yield self.drill.load();
         yield retireOldGeneration(database);

@@ -6,7 +6,11 @@ import {useColors} from '../themed_styles';
 import EmptyState from './empty_state';
 
 /** Fills a screen while its records load, and offers Retry when `hasFailed`. */
-export default function LoadStatus({hasFailed, onRetry}) {
+export default function LoadStatus({
+  hasFailed,
+  failureKey = 'common.loadFailed',
+  onRetry,
+}) {
   const {t} = useTranslation();
   const colors = useColors();
   if (!hasFailed) {
@@ -22,8 +26,8 @@ export default function LoadStatus({hasFailed, onRetry}) {
     <ScrollPage>
       <EmptyState
         icon="warning"
-        title={t('common.loadFailed.title')}
-        message={t('common.loadFailed.message')}>
+        title={t(`${failureKey}.title`)}
+        message={t(`${failureKey}.message`)}>
         <Button label={t('common.retry')} onPress={onRetry} />
       </EmptyState>
     </ScrollPage>

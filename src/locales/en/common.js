@@ -42,4 +42,14 @@ export default {
     message:
       'Nothing has been changed or deleted. If retrying does not help, restart the phone.',
   },
+  reloadFailed: {
+    title: "Couldn't open the restored records",
+    message:
+      'The backup has been restored and has replaced your earlier records. If retrying does not help, restart the phone.',
+  },
+  unsupportedDate: {
+    title: "Check this phone's date",
+    message:
+      "It is set to {{date}}, and Yohashira's calendar covers 1900 to 2100. Correct the date in the phone's settings, then come back. Your records are safe.",
+  },
 };
