@@ -3,6 +3,8 @@ export default class FaultyStorage {
   fault = null;
   /** The number of further writes that succeed. Lower it to simulate the app being killed. */
   remainingWriteCount = Infinity;
+  /** Whether writes succeed again after the first one that exceeds remainingWriteCount. */
+  isFailureTransient = false;
 
   constructor(backend) {
     this.backend = backend;
@@ -40,6 +42,9 @@ export default class FaultyStorage {
 
   countWrite() {
     if (this.fault === 'full' || this.remainingWriteCount <= 0) {
+      if (this.isFailureTransient) {
+        this.remainingWriteCount = Infinity;
+      }
       throw new Error('Storage write failed: database or disk is full');
     }
     this.remainingWriteCount--;

@@ -20,7 +20,10 @@ function findLatestEntry(historyEntries) {
   return [...historyEntries].sort(compareNewestFirst)[0];
 }
 
-/** One client's notes and reading history. */
+/**
+ * One client's notes and reading history. A change cannot rely on memory alone: the workspace
+ * can close, and release its records, while the change waits for the lock.
+ */
 const Journal = types
   .model('Journal')
   .volatile(() => ({notes: [], historyEntries: []}))
@@ -68,6 +71,10 @@ const Journal = types
   .actions(self => {
     const {database, createUuid} = getEnv(self);
 
+    function readHistoryEntries() {
+      return database.readRecords('historyEntry', getParent(self).clientId);
+    }
+
     function writeLastReadingDate(historyEntries, otherEntries) {
       const latestEntry = findLatestEntry(historyEntries);
       const lastReadingAt = latestEntry
@@ -83,10 +90,7 @@ const Journal = types
       load: flow(function* () {
         const {clientId} = getParent(self);
         self.notes = yield database.readRecords('note', clientId);
-        self.historyEntries = yield database.readRecords(
-          'historyEntry',
-          clientId,
-        );
+        self.historyEntries = yield readHistoryEntries();
       }),
 
       unload() {
@@ -107,11 +111,13 @@ const Journal = types
       },
 
       updateNote: createExclusiveFlow(self, function* (noteId, body) {
-        const note = {
-          ...self.getNote(noteId),
-          body,
-          updatedAt: createTimestamp(self),
-        };
+        const identity = {id: noteId, clientId: getParent(self).clientId};
+        const storedNote =
+          self.getNote(noteId) ?? (yield database.readRecord('note', identity));
+        if (!storedNote) {
+          throw new Error('noteId must identify a stored note');
+        }
+        const note = {...storedNote, body, updatedAt: createTimestamp(self)};
         yield database.writeRecords([{type: 'note', record: note}]);
         self.setNote(note);
       }),
@@ -130,17 +136,15 @@ const Journal = types
       saveHistoryEntry: createExclusiveFlow(
         self,
         function* (fields, entryId = createUuid()) {
+          const storedEntries = yield readHistoryEntries();
           const entry = {
             id: entryId,
             clientId: getParent(self).clientId,
             createdAt: createTimestamp(self),
-            ...self.getHistoryEntry(entryId),
+            ...storedEntries.find(({id}) => id === entryId),
             ...fields,
           };
-          const historyEntries = [
-            ...omitRecord(self.historyEntries, entryId),
-            entry,
-          ];
+          const historyEntries = [...omitRecord(storedEntries, entryId), entry];
           yield writeLastReadingDate(historyEntries, [
             {type: 'historyEntry', record: entry},
           ]);
@@ -151,7 +155,7 @@ const Journal = types
 
       deleteHistoryEntry: createExclusiveFlow(self, function* (entryId) {
         const identity = {id: entryId, clientId: getParent(self).clientId};
-        const historyEntries = omitRecord(self.historyEntries, entryId);
+        const historyEntries = omitRecord(yield readHistoryEntries(), entryId);
         yield writeLastReadingDate(historyEntries, [
           {type: 'historyEntry', record: identity, isRemoval: true},
         ]);

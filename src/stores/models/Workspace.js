@@ -27,7 +27,7 @@ const Workspace = types
     journal: types.optional(Journal, {}),
     noteDraft: types.optional(NoteDraft, {}),
   })
-  .volatile(() => ({chartCache: null}))
+  .volatile(() => ({chartCache: null, latestLoadId: 0}))
   .views(self => ({
     get client() {
       return getRoot(self).clients.getClient(self.clientId);
@@ -72,10 +72,17 @@ const Workspace = types
       },
 
       load: flow(function* () {
+        const loadId = ++self.latestLoadId;
+        self.noteDraft.save();
         self.status = 'loading';
         const [error] = yield attemptAsync(self.readRecords);
-        // The user may have left, or deleted the client, in the meantime.
-        if (self.status === 'loading') {
+        if (loadId !== self.latestLoadId) {
+          return;
+        }
+        // The user may have left, or the client may be gone, in the meantime.
+        if (self.status === 'closed' || !self.client) {
+          self.unload();
+        } else {
           self.noteDraft.loadTodaysNote();
           self.status = error ? 'failed' : 'ready';
         }
