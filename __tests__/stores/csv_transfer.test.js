@@ -1,3 +1,4 @@
+import Encoding from 'encoding-japanese';
 import {SAMPLE_SHEET, buildSampleSheet} from '../../dev/samples/client_sheet';
 import i18n from '../../src/locales/i18n';
 import {PaidFeatureError} from '../../src/stores/paid_features';
@@ -202,4 +203,14 @@ describe('when the second transaction fails', () => {
 
     expect(listStoredRecords(services.storage, 'client')).toHaveLength(300);
   });
+});
+
+it('refuses 20,001 rows after decoding only the first 31', async () => {
+  const convertSpy = jest.spyOn(Encoding, 'convert');
+
+  await previewSheet(`name,sex\n${'Abe Ai,F\n'.repeat(20001)}`);
+
+  expect(convertSpy.mock.results.map(({value}) => value)).toEqual([
+    `name,sex\n${'Abe Ai,F\n'.repeat(30)}`,
+  ]);
 });

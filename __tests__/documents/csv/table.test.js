@@ -4,7 +4,10 @@ import {
   findMappingErrors,
   matchHeaders,
 } from '../../../src/documents/csv/columns';
-import {parseTable} from '../../../src/documents/csv/table';
+import {
+  assertImportableRowCount,
+  parseTable,
+} from '../../../src/documents/csv/table';
 import {parseClientRows} from '../../support/csv';
 
 const TABLE = [
@@ -83,6 +86,35 @@ describe.each(Object.entries(ENCODERS))(
   },
 );
 
+describe.each(Object.entries(ENCODERS))(
+  'the row count of an undecoded file in %s',
+  (encoding, encodeText) => {
+    // In UTF-16, 上 contains the byte of a line feed and 夢 that of a quote.
+    function buildBase64(rowCount) {
+      const rows = '上田 夢,5"x,"一""\n二"\r\n,,\r\n'.repeat(rowCount);
+      return Buffer.from(
+        encodeText(`名簿\r\n氏名,性別,メモ\r\n${rows}`),
+      ).toString('base64');
+    }
+
+    beforeEach(() => {
+      jest.useRealTimers();
+    });
+
+    it('is accepted at 20,000', async () => {
+      await expect(
+        assertImportableRowCount(buildBase64(20000)),
+      ).resolves.toBeUndefined();
+    });
+
+    it('is refused at 20,001', async () => {
+      await expect(
+        assertImportableRowCount(buildBase64(20001)),
+      ).rejects.toThrow('tooManyRows');
+    });
+  },
+);
+
 it('decodes the IBM extension bytes that Excel writes for 髙 and 﨑', () => {
   const bytes = Buffer.from('name,sex\n\xFB\xFC\xFA\xB1,F', 'latin1');
 
@@ -149,6 +181,34 @@ it.each([
   [
     ['住所', '鑑定日'],
     [null, null],
+  ],
+  [
+    ['予約日', '時間'],
+    [null, null],
+  ],
+  [
+    ['生年月日', '時間'],
+    ['birthDate', 'birthTime'],
+  ],
+  [
+    ['鑑定日', '出生時間'],
+    [null, 'birthTime'],
+  ],
+  [
+    ['郵便番号', '都道府県', '市区町村'],
+    [null, null, null],
+  ],
+  [
+    ['都道府県', '市区町村', '出生地'],
+    [null, null, 'prefecture'],
+  ],
+  [
+    ['氏名（カタカナ）', '姓（ひらがな）', '名（カナ）'],
+    ['fullNameKana', 'familyNameKana', null],
+  ],
+  [
+    ['ご氏名', '性別※必須', '生年月日 西暦', '備考2'],
+    ['fullName', 'sex', 'birthDate', 'note'],
   ],
 ])('maps the headers %j to %j', (headers, expected) => {
   expect(matchHeaders(headers)).toEqual(expected);

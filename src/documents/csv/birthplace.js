@@ -4,6 +4,34 @@ import {isUnknownCell} from './value_cells';
 const COUNTY_PATTERN = /^(.{1,5}?郡|[a-z]+-gun)[\s,]*/i;
 const MUNICIPALITY_PATTERN = /[市区町村]|-(shi|ku|cho|machi|mura|son)\b/i;
 const CITY_NAME_PATTERN = /[市区]$/;
+const COUNTRY_AND_POSTCODE_PATTERN =
+  /^(日本国?([\s,、]+|$))?(〒?\s*[\d０-９]{3}[-－ー]?[\d０-９]{4}\s*)?/;
+const PARENTHESIS_PATTERN = /^([^(（]+)[(（]([^)）]+)[)）]$/;
+// A misspelled or former prefecture, such as 大阪県 or 東京府.
+const PREFECTURE_PATTERN = /^[^郡市区町村]{2,3}[県府](?![郡市町村])/;
+const FOREIGN_PLACE_PATTERN =
+  /^(海外|中国|台湾|韓国|北?朝鮮|満[州洲]|米国|英国|[ァ-ヺ][ァ-ヺー])/;
+
+function isPrefectureName(text) {
+  const {places, remainder} = matchPrefecture(text);
+  return places.length > 0 && remainder === '';
+}
+
+/** Rewrites both 軽井沢町（長野県） and 長野県（軽井沢町） as 長野県 軽井沢町. */
+function unwrapParenthesis(text) {
+  const match = text.match(PARENTHESIS_PATTERN);
+  if (!match) {
+    return text;
+  }
+  const [outer, inner] = match.slice(1).map(part => part.trim());
+  if (isPrefectureName(outer)) {
+    return `${outer} ${inner}`;
+  }
+  const lacksPrefecture = matchPrefecture(outer).places.length === 0;
+  return lacksPrefecture && isPrefectureName(inner)
+    ? `${inner} ${outer}`
+    : text;
+}
 
 /** Reorders "Yokohama, Kanagawa" so that the prefecture comes first. */
 function toJapaneseOrder(text) {
@@ -11,10 +39,17 @@ function toJapaneseOrder(text) {
     return text;
   }
   const parts = text.replace(/,\s*japan$/i, '').split(/,\s*/);
-  const {places, remainder} = matchPrefecture(parts[parts.length - 1]);
-  return places.length > 0 && remainder === ''
+  return isPrefectureName(parts[parts.length - 1])
     ? parts.reverse().join(' ')
     : text;
+}
+
+function normalizePlaceCell(cell) {
+  return isUnknownCell(cell)
+    ? ''
+    : unwrapParenthesis(
+        toJapaneseOrder(cell.replace(COUNTRY_AND_POSTCODE_PATTERN, '')),
+      );
 }
 
 /** Returns the `prefectureCode` that `text` names or implies, or null, and the `localText` within it. */
@@ -36,15 +71,18 @@ function splitPrefecture(text) {
 }
 
 function findMunicipalities(text, prefectureCode) {
-  const match = matchMunicipalities(text, prefectureCode);
-  return match.places.length > 0 ? match : null;
+  // The whole text comes first, because the 郡 of 大和郡山市 does not end a county.
+  for (const candidate of [text, text.replace(COUNTY_PATTERN, '')]) {
+    const match = matchMunicipalities(candidate, prefectureCode);
+    if (match.places.length > 0) {
+      return match;
+    }
+  }
+  return null;
 }
 
 function resolveMunicipality(prefectureCode, localText) {
-  // The whole text comes first, because the 郡 of 大和郡山市 does not end a county.
-  const match =
-    findMunicipalities(localText, prefectureCode) ??
-    findMunicipalities(localText.replace(COUNTY_PATTERN, ''), prefectureCode);
+  const match = findMunicipalities(localText, prefectureCode);
   if (match?.places.length > 1) {
     return {errorKey: 'csv.cellErrors.ambiguousMunicipality'};
   }
@@ -53,6 +91,29 @@ function resolveMunicipality(prefectureCode, localText) {
     municipalityCode: match?.places[0].code ?? null,
     remainder: match?.remainder ?? localText,
   };
+}
+
+/** `localText` may name the prefecture again, as a municipality column with full addresses does. */
+function resolveInStatedPrefecture(prefectureCode, localText) {
+  const {places, remainder} = matchPrefecture(localText);
+  // An abbreviation is not enough: the 福島 of 大阪府 is a ward.
+  if (places.length === 0 || !localText.startsWith(places[0].name)) {
+    return resolveMunicipality(prefectureCode, localText);
+  }
+  return places[0].code === prefectureCode
+    ? resolveMunicipality(prefectureCode, remainder)
+    : {errorKey: 'csv.cellErrors.conflictingPrefectures'};
+}
+
+function resolveInDefaultPrefecture(prefectureCode, localText) {
+  if (!prefectureCode) {
+    return {errorKey: 'csv.cellErrors.missingPrefecture'};
+  }
+  const birthplace = resolveMunicipality(prefectureCode, localText);
+  return birthplace.municipalityCode === null &&
+    findMunicipalities(localText, null)
+    ? {errorKey: 'csv.cellErrors.outsideDefaultPrefecture'}
+    : birthplace;
 }
 
 /**
@@ -67,23 +128,22 @@ export function parseBirthplace(
   municipalityCell,
   defaultPrefectureCode,
 ) {
-  const text = [toJapaneseOrder(prefectureCell), municipalityCell]
-    .filter(cell => !isUnknownCell(cell))
-    .join(' ');
+  const prefectureText = normalizePlaceCell(prefectureCell);
+  const text =
+    `${prefectureText} ${normalizePlaceCell(municipalityCell)}`.trim();
   const {prefectureCode, localText} = splitPrefecture(text);
   if (prefectureCode) {
-    return resolveMunicipality(prefectureCode, localText);
+    return resolveInStatedPrefecture(prefectureCode, localText);
   }
   if (
-    !isUnknownCell(prefectureCell) &&
-    !MUNICIPALITY_PATTERN.test(prefectureCell)
+    (prefectureText && !MUNICIPALITY_PATTERN.test(prefectureText)) ||
+    PREFECTURE_PATTERN.test(text) ||
+    FOREIGN_PLACE_PATTERN.test(text)
   ) {
     return {errorKey: 'csv.cellErrors.unknownPrefecture'};
   }
   return {
     lacksPrefecture: true,
-    ...(defaultPrefectureCode
-      ? resolveMunicipality(defaultPrefectureCode, localText)
-      : {errorKey: 'csv.cellErrors.missingPrefecture'}),
+    ...resolveInDefaultPrefecture(defaultPrefectureCode, localText),
   };
 }

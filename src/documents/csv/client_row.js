@@ -29,6 +29,8 @@ const MAX_LENGTHS = {
   note: MAX_NOTE_LENGTH,
 };
 const NAME_SEPARATOR_PATTERN = /[\s,]+/;
+const HONORIFIC_PATTERN = /(様|さん)$/;
+const REMARK_PATTERN = /[(（【※]/;
 
 function readCells(cells, mapping, addError) {
   const texts = {};
@@ -49,7 +51,14 @@ function readName({fullName, familyName, givenName}, addError) {
   if (fullName === '' || (familyName && givenName)) {
     return {familyName, givenName};
   }
-  const parts = fullName.split(NAME_SEPARATOR_PATTERN);
+  if (REMARK_PATTERN.test(fullName)) {
+    addError('fullName', 'csv.cellErrors.nameWithRemark', fullName);
+    return {};
+  }
+  const parts = fullName
+    .replace(HONORIFIC_PATTERN, '')
+    .trim()
+    .split(NAME_SEPARATOR_PATTERN);
   if (parts.length !== 2) {
     addError('fullName', 'csv.cellErrors.unsplittableName', fullName);
     return {};

@@ -1,8 +1,10 @@
+import {toByteArray} from 'base64-js';
 import Encoding from 'encoding-japanese';
 import {maxBy} from 'es-toolkit/array/maxBy';
 import Papa from 'papaparse';
 import {matchHeaders} from './columns';
 import CsvFileError from './CsvFileError';
+import {findRowEnds} from './row_ends';
 import {parseDateCell} from './value_cells';
 
 export const MAX_FILE_MEGABYTES = 20;
@@ -38,12 +40,14 @@ function decodeText(bytes) {
   if (WORKBOOK_SIGNATURES.some(hasSignature)) {
     throw new CsvFileError('workbook');
   }
-  return Encoding.convert(bytes, {
+  const text = Encoding.convert(bytes, {
     // `convert` ignores a list of candidates.
     from: Encoding.detect(bytes, ENCODINGS),
     to: 'UNICODE',
     type: 'string',
   });
+  // One file can mix line endings, and a note must not depend on them.
+  return text.replace(/\r\n?/g, '\n');
 }
 
 /** Returns the first `maxCount` rows that are not blank, numbered as a spreadsheet shows them. */
@@ -102,12 +106,31 @@ function findHeaderRow(text) {
 }
 
 /**
+ * Rejects with a CsvFileError when the file whose content is `base64` has too many rows. Decoding
+ * a long file blocks for seconds, so this decodes only the rows that can be the header.
+ */
+export async function assertImportableRowCount(base64) {
+  const rowEnds = await findRowEnds(
+    base64,
+    MAX_TITLE_ROW_COUNT + MAX_ROW_COUNT + 2,
+  );
+  if (rowEnds.length <= MAX_ROW_COUNT) {
+    return;
+  }
+  const byteCount = rowEnds[MAX_TITLE_ROW_COUNT];
+  const bytes = toByteArray(base64.slice(0, 4 * Math.ceil(byteCount / 3)));
+  const {headerIndex} = findHeaderRow(decodeText(bytes.subarray(0, byteCount)));
+  if (rowEnds.length - (headerIndex + 1) > MAX_ROW_COUNT) {
+    throw new CsvFileError('tooManyRows');
+  }
+}
+
+/**
  * Parses the `bytes` of a CSV file, or throws a CsvFileError. Returns `columns`, each
  * `{header, sample}`, and the `rows` below the header, each `{rowNumber, cells}`.
  */
 export function parseTable(bytes) {
-  // One file can mix line endings, and a note must not depend on them.
-  const text = decodeText(bytes).replace(/\r\n?/g, '\n');
+  const text = decodeText(bytes);
   const {delimiter, headerIndex} = findHeaderRow(text);
   const firstRowIndex = headerIndex + 1;
   const allRows = parseRows(text, delimiter, firstRowIndex + MAX_ROW_COUNT + 1);

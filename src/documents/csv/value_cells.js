@@ -8,11 +8,14 @@ const SEX_WORDS = {
   male: ['男', '男性', '男子', 'おとこ', 'だんせい', 'm', 'male', 'man', '♂'],
 };
 const UNKNOWN_PATTERN =
-  /^((時刻|時間)?不明|不詳|未確認|未記入|なし|無し|(わ|分)からない|unknown|none|null|#?n\/?a|[-－ー―—–−?？:：]*)$/i;
+  /^((時刻|時間)?不明|不詳|未確認|未記入|未入力|なし|無し|(わ|分)か(らない|りません)|×|unknown|none|null|#?n\/?a|[-－ー―—–−?？:：]*)$/i;
 
 // A spreadsheet stores a time as a moment of its day zero, and some formats print that day.
 const DAY_ZERO_PATTERN = /^(1899[/-]12[/-]3[01]|1900[/-]0?1[/-]0?0)[ t]/;
 const TIME_SUFFIX_PATTERN = /(頃|ごろ)?(生|生まれ)?$/;
+// Only the hours that these words make certain: 夜1時 may belong to either of two dates.
+const MORNING_PATTERN = /^早?朝の?(?=([3-9]|1[01])[時:])/;
+const EVENING_PATTERN = /^(夕方の?(?=[3-7][時:])|夜の?(?=([6-9]|1[01])[時:]))/;
 const MERIDIEM_PATTERN = /^(午前|午後|[ap]m)|(午前|午後|[ap]\.?m\.?)$/;
 const CLOCK_PATTERNS = [
   /^(\d\d?):(\d\d)(?::[0-5]\d(?:\.\d+)?)?$/,
@@ -20,7 +23,8 @@ const CLOCK_PATTERNS = [
   /^(\d\d?)(\d\d)$/,
 ];
 const DATE_TIME_PATTERN =
-  /^(.{6,30}?)[\sT日]\s*((?:午前|午後)?\s*[\d０-９]{1,2}[:：時].*)$/;
+  /^(.{6,30}?[\s日)）]|.{10}(?=T))T?\s*((?:午前|午後)?\s*[\d０-９]{1,2}[:：時].*)$/;
+const ZERO_MINUTES_PATTERN = /[:時]00/;
 const DATE_SERIAL_PATTERN = /^\d{5}(\.\d+)?$/;
 
 /** Returns whether `cell` is empty or says that the value is not known. */
@@ -68,6 +72,8 @@ export function parseTimeCell(cell) {
     .replace(/\s/g, '')
     .replace(TIME_SUFFIX_PATTERN, '')
     .replace(/^(\d\d?)(?=[ap])/, '$1:00')
+    .replace(MORNING_PATTERN, '午前')
+    .replace(EVENING_PATTERN, '午後')
     .replace('正午', '12:00')
     .replace('時半', '時30分');
   const meridiem = text.match(MERIDIEM_PATTERN)?.[0];
@@ -101,5 +107,7 @@ export function parseDateCell(cell) {
     return {errorKey: `validation.${error}`};
   }
   const {time, errorKey} = parseTimeCell(timeText);
-  return errorKey ? {errorKey} : {date, time};
+  const isPrintedMidnight =
+    time === '00:00' && ZERO_MINUTES_PATTERN.test(timeText);
+  return errorKey ? {errorKey} : {date, time: isPrintedMidnight ? null : time};
 }

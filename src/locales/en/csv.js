@@ -119,7 +119,7 @@ export default {
     title_other: '{{number}} rows have no prefecture',
     label: 'Prefecture to use',
     footer:
-      'The birthplace sets true solar time. You can change it for each client later.',
+      'The birthplace is used to correct the birth time. You can change it for each client later.',
   },
   columns: {
     title: 'How columns are imported',
@@ -142,6 +142,8 @@ export default {
       'The spreadsheet turned this address into a date. Format the cell as text and type it again',
     unsplittableName:
       'Use one space, between the family name and the given name',
+    nameWithRemark:
+      'Keep only the name here, and move the remark to a notes column',
     unreadableSex: 'Write Female or Male, F or M, or 女 or 男',
     dateSerial:
       "This is a spreadsheet's day number. Format the column as dates and save again",
@@ -153,6 +155,10 @@ export default {
     unknownPrefecture: 'Write one of the 47 prefectures of Japan',
     missingPrefecture:
       'Choose a prefecture in the preview, or add one to the file',
+    conflictingPrefectures:
+      'Two prefectures are given. Keep only the one of birth',
+    outsideDefaultPrefecture:
+      'This place is not listed in the prefecture you chose. Add its prefecture to the file',
     ambiguousMunicipality:
       'Several municipalities have this name. Write it in full, like 大阪市北区',
     extraCell:

@@ -116,7 +116,7 @@ export default {
     title: '都道府県のない行が{{number}}行あります',
     label: '使う都道府県',
     footer:
-      '出生地は真太陽時の計算に使います。あとから顧客ごとに変更できます。',
+      '出生地は出生時刻の補正に使います。あとから顧客ごとに変更できます。',
   },
   columns: {
     title: '列の割り当て',
@@ -138,6 +138,7 @@ export default {
     convertedToDate:
       '番地が日付に変わっています。セルの書式を「文字列」にして入力し直してください',
     unsplittableName: '姓と名の間の1か所にだけ、空白を入れてください',
+    nameWithRemark: '氏名だけにして、旧姓などはメモの列に移してください',
     unreadableSex: '「女」「男」または「F」「M」と入力してください',
     dateSerial:
       '日付が通し番号になっています。列の書式を「日付」にして保存し直してください',
@@ -148,6 +149,10 @@ export default {
       '生年月日の欄に別の時刻があります。どちらか一方にしてください',
     unknownPrefecture: '47都道府県のいずれかを入力してください',
     missingPrefecture: '確認画面で都道府県を選ぶか、ファイルに入力してください',
+    conflictingPrefectures:
+      '都道府県が2つあります。出生地のほうだけにしてください',
+    outsideDefaultPrefecture:
+      '選んだ都道府県にはない地名です。ファイルに都道府県も入力してください',
     ambiguousMunicipality:
       '同じ名前の市区町村が複数あります。「大阪市北区」のように略さず入力してください',
     extraCell: '見出しの行よりセルが多く、列がずれているおそれがあります',

@@ -5,7 +5,11 @@ import {flow, getEnv, getRoot, types} from 'mobx-state-tree';
 import {findMappingErrors, matchHeaders} from '../../documents/csv/columns';
 import CsvFileError from '../../documents/csv/CsvFileError';
 import {buildDuplicateKey, buildPreview} from '../../documents/csv/preview';
-import {assertImportableFile, parseTable} from '../../documents/csv/table';
+import {
+  assertImportableFile,
+  assertImportableRowCount,
+  parseTable,
+} from '../../documents/csv/table';
 import {MAX_KEYS_PER_CALL} from '../../storage/IndexedStorage';
 import {createExclusiveFlow} from '../exclusive_flow';
 import {createTimestamp} from '../timestamp';
@@ -63,7 +67,9 @@ const CsvImporter = types
       // A document provider may not report the size.
       const size = await fileSystem.getFileSize(path);
       assertImportableFile({name: pickedFile.name, size});
-      return parseTable(toByteArray(await fileSystem.readBase64(path)));
+      const base64 = await fileSystem.readBase64(path);
+      await assertImportableRowCount(base64);
+      return parseTable(toByteArray(base64));
     }
 
     function* writeRows(rows) {
