@@ -169,3 +169,12 @@ it('returns a calendar date or a translated error for any text', () => {
     PROPERTY_OPTIONS,
   );
 });
+
+it.each([
+  '1983/8/21 (Sun.)',
+  '1983年8月21日（日・祝）',
+  'Shōwa 58.8.21',
+  '\u200E1983/\u200E8/\u200E21',
+])('reads the pasted text %j', text => {
+  expect(parseBirthDate(text)).toBe('1983-08-21');
+});

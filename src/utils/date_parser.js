@@ -30,13 +30,15 @@ const ERAS_BY_LABEL = new Map(
 
 // Japanese keyboards type ー for a hyphen, ・ for a slash and 。 for a full stop.
 const SEPARATOR_PATTERN = /[\s/.,・、。ー−‐-―-]+/g;
+// Zero-width spaces and direction marks, which come with pasted text.
+const INVISIBLE_PATTERN = /[\u200B\u200E\u200F\u202A-\u202E]/g;
 const ENGLISH_WEEKDAY =
   '(?:sun|mon|tues?|wed(?:nes)?|thu(?:rs)?|fri|sat(?:ur)?)(?:day)?';
 const WEEKDAY = `(?:[日月火水木金土](?:曜日?)?|${ENGLISH_WEEKDAY})`;
 const MIDNIGHT = '(?:0?0:00(?::00(?: 0+)?)?(?:z|\\+09:00)?|12:00(?::00)? ?am)';
 const PREFIX_PATTERN = new RegExp(`^(?: |西暦|${ENGLISH_WEEKDAY} )+`);
 const SUFFIX_PATTERN = new RegExp(
-  `(?:[ t]${MIDNIGHT}|\\(${WEEKDAY}\\)|${WEEKDAY}|生(?:ま?れ)?| )+$`,
+  `(?:[ t]${MIDNIGHT}|\\( ?${WEEKDAY}(?: ?祝)? ?\\)|${WEEKDAY}|生(?:ま?れ)?| )+$`,
 );
 
 // These match the result of normalizeText, in which every separator is one space.
@@ -131,6 +133,8 @@ const NOTATIONS = [
 /** Unifies widths, letter case, numerals and separators, and drops what surrounds the date. */
 function normalizeText(text) {
   return replaceKanjiNumerals(text.normalize('NFKC').toLowerCase())
+    .replace(INVISIBLE_PATTERN, '')
+    .replace('ō', 'o')
     .replace(SEPARATOR_PATTERN, ' ')
     .replace(PREFIX_PATTERN, '')
     .replace(SUFFIX_PATTERN, '');
