@@ -94,3 +94,18 @@ it('describes a range of one year as a single age', () => {
     '0歳',
   );
 });
+
+it.each([
+  ['ja', '空亡'],
+  ['en', 'void month'],
+])('cautions in the %s advice of void months only', (language, caution) => {
+  const t = i18n.getFixedT(language);
+  const termEntry = findTermEntry(Date.UTC(2027, 0, 8));
+  const months = timedCharts
+    .slice(0, 60)
+    .flatMap(chart => buildMonthlyReadings(chart, termEntry));
+
+  expect(months.map(month => t(month.adviceKey).includes(caution))).toEqual(
+    months.map(month => month.pillar.isVoid),
+  );
+});

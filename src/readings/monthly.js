@@ -15,9 +15,12 @@ function classifyScore(score) {
   return score > BASE_SCORE ? 'high' : 'low';
 }
 
-/** Stems repeat after ten months, so the last two months can match the first two. */
-function selectAdviceKey({stemTenGod}, scores, earlierMonths) {
+function selectAdviceKey({stemTenGod, isVoid}, scores, earlierMonths) {
+  if (isVoid) {
+    return `monthly.voidAdvice.${stemTenGod}`;
+  }
   const adviceKey = `monthly.advice.${stemTenGod}.${classifyScore(scores.overall.score)}`;
+  // Stems repeat after ten months, so the last two months can match the first two.
   return earlierMonths.some(month => month.adviceKey === adviceKey)
     ? `monthly.alternativeAdvice.${stemTenGod}`
     : adviceKey;

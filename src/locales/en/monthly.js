@@ -90,4 +90,27 @@ export default {
     directResource:
       'This is a month to look back over what you have learnt. Explaining it to someone else will fix it in your mind.',
   },
+  // For a void month, whatever its score.
+  voidAdvice: {
+    friend:
+      'You will want to strike out on your own, but this is one of your void months. Refine the plan now and launch it later.',
+    robWealth:
+      'Others bring you proposals, but this is one of your void months. Enjoy the company, and let joint ventures and loans wait.',
+    eatingGod:
+      'This is one of your void months, and a good one for resting. Return to familiar pleasures before taking up costly new ones.',
+    hurtingOfficer:
+      'Your eye is sharp, but words are easily misread in a void month. Polish your work and hold the announcement for later.',
+    indirectWealth:
+      'Tempting offers come your way, but this is one of your void months. Gather the facts and put off any large outlay.',
+    directWealth:
+      'This is one of your void months, better for keeping than for gaining. Go through your accounts and let big purchases wait.',
+    sevenKillings:
+      'You may feel pressed to act, but this is one of your void months. Finish what is in hand before taking on a new challenge.',
+    directOfficer:
+      'A new role may be offered, but terms can shift in a void month. Keep up your present duties and take time over your answer.',
+    indirectResource:
+      'A change of direction appeals, but this is one of your void months. Explore freely, and commit only to what you can undo.',
+    directResource:
+      'This is one of your void months, and it suits quiet study. Go back to the basics and seek advice before any big decision.',
+  },
 };
