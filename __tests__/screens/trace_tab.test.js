@@ -1,4 +1,5 @@
 import {screen, within} from '@testing-library/react-native';
+import {DEFAULT_CALCULATION_METHOD} from '../../src/bazi/calculation_method';
 import {STEP_DURATION_MS} from '../../src/screens/workspace/trace/use_step_player';
 import {
   advanceAppTime,
@@ -8,6 +9,7 @@ import {
   pressButton,
   pressControl,
 } from '../support/app';
+import {buildSettings} from '../support/backup';
 import {buildClient} from '../support/builders';
 
 async function openTrace(clientOverrides) {
@@ -118,3 +120,22 @@ it.each(['Water', 'Month stem'])(
     expect(screen.getByText('Step 1 of 5')).toBeOnTheScreen();
   },
 );
+
+it('shows no day range for a single hidden stem', async () => {
+  const calculationMethod = {
+    ...DEFAULT_CALCULATION_METHOD,
+    hiddenStemTable: 'mainOnly',
+  };
+  await launchApp({
+    records: {
+      client: [buildClient()],
+      settings: [buildSettings({calculationMethod})],
+    },
+  });
+  await openClient('沢田', 'Trace');
+  await pressControl('radio', /^Main 丙/);
+
+  await pressButton('Next step');
+
+  expect(screen.getByText('Every day of the term')).toBeOnTheScreen();
+});

@@ -51,6 +51,7 @@ export default {
   polarityAndElement: '{{polarity}} {{element}}',
   dayRange: '{{stem}} on days {{firstDay}}–{{lastDay}}',
   openDayRange: '{{stem}} from day {{firstDay}}',
+  everyDay: 'Every day of the term',
   listSeparator: ', ',
   link: {
     same: 'Same',

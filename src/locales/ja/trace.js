@@ -41,6 +41,7 @@ export default {
   polarityAndElement: '{{polarity}}の{{element}}',
   dayRange: '{{firstDay}}〜{{lastDay}}日目が{{stem}}',
   openDayRange: '{{firstDay}}日目からが{{stem}}',
+  everyDay: '全期間',
   listSeparator: '、',
   link: {
     same: '同じ',

@@ -32,8 +32,11 @@ export function formatElementLink(t, dayMaster, tenGodGroup) {
   );
 }
 
-/** Formats the days that each of `hiddenStems` governs. */
+/** Formats the days that each of `hiddenStems` governs. A single stem has no range. */
 export function formatDayRanges(t, hiddenStems) {
+  if (hiddenStems.length === 1) {
+    return hiddenStems[0].stem;
+  }
   return hiddenStems
     .map(({role, stem, firstDay, lastDay}) =>
       t(role === 'main' ? 'trace.openDayRange' : 'trace.dayRange', {

@@ -26,8 +26,10 @@ function DayMarker({part, termDayCount}) {
   );
 }
 
-function DayRange({part, isActive, termDayCount}) {
+function DayRange({part, isActive, isOnlyStem, termDayCount}) {
+  const {t} = useTranslation();
   const colors = useColors();
+  const lastDay = part.role === 'main' ? '' : part.lastDay;
   const tint = colors[`${getElement(part.stem)}Tint`];
   return (
     <View style={[styles.range, {flex: part.dayCount}]}>
@@ -40,7 +42,7 @@ function DayRange({part, isActive, termDayCount}) {
         <ElementText characters={part.stem} variant="display" />
       </View>
       <AppText variant="caption" color="textSecondary" align="center" isCompact>
-        {`${part.firstDay}–${part.role === 'main' ? '' : part.lastDay}`}
+        {isOnlyStem ? t('trace.everyDay') : `${part.firstDay}–${lastDay}`}
       </AppText>
     </View>
   );
@@ -63,6 +65,7 @@ export default function DayRangeFigure({pillar, termDayCount}) {
           key={part.role}
           part={part}
           isActive={part.stem === pillar.activeHiddenStem}
+          isOnlyStem={pillar.hiddenStems.length === 1}
           termDayCount={termDayCount}
         />
       ))}
