@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import ClientPickerSheet from '../../src/components/sheets/client_picker_sheet';
 import {
   advanceAppTime,
   enterText,
@@ -139,4 +140,10 @@ it.each([
 
   expect(screen.getByRole('button', {name: 'Upgrade'})).toBeOnTheScreen();
   expect(screen.queryByRole('heading', {name: 'Summary'})).toBeNull();
+});
+
+it('mounts no client picker while it is locked', async () => {
+  await openCompatibility({services: createTestServices()});
+
+  expect(screen.UNSAFE_queryByType(ClientPickerSheet)).toBeNull();
 });

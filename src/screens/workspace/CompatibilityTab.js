@@ -116,11 +116,12 @@ const CompatibilityWithPicker = observer(function CompatibilityWithPicker({
   const {t} = useTranslation();
   const {clients, subscription} = useStore();
   const sheetRef = useRef(null);
+  const isUnlocked = subscription.canUse('compatibility');
   // A locked tab previews the reading with another client behind the blur.
-  const partner = subscription.canUse('compatibility')
+  const partner = isUnlocked
     ? workspace.partner
     : clients.sorted.find(({id}) => id !== client.id);
-  const openPicker = () => sheetRef.current.show();
+  const openPicker = () => sheetRef.current?.show();
 
   if (clients.count < 2) {
     return (
@@ -142,13 +143,15 @@ const CompatibilityWithPicker = observer(function CompatibilityWithPicker({
       ) : (
         <NoPartner onOpenPicker={openPicker} />
       )}
-      <ClientPickerSheet
-        ref={sheetRef}
-        title={t('compatibility.choosePartner')}
-        excludedClientId={client.id}
-        selectedClientId={partner?.id}
-        onSelect={workspace.selectPartner}
-      />
+      {isUnlocked && (
+        <ClientPickerSheet
+          ref={sheetRef}
+          title={t('compatibility.choosePartner')}
+          excludedClientId={client.id}
+          selectedClientId={partner?.id}
+          onSelect={workspace.selectPartner}
+        />
+      )}
     </>
   );
 });
