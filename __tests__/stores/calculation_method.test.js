@@ -1,5 +1,7 @@
 import {DEFAULT_CALCULATION_METHOD} from '../../src/bazi/calculation_method';
+import {exportBackup, restoreBackup} from '../support/backup';
 import {buildClient, buildId} from '../support/builders';
+import {createProServices} from '../support/services';
 import {advanceTime, launchStore, relaunchStore} from '../support/store';
 
 describe.each([
@@ -36,5 +38,43 @@ describe.each([
     const {chart} = await relaunchedStore.openWorkspace(buildId(1));
 
     expect(chart.calculationMethod).toEqual(calculationMethod);
+  });
+});
+
+describe('after a restore on a phone with the default method', () => {
+  const calculationMethod = {
+    timeCorrection: 'none',
+    lateRatHour: 'nextDay',
+    hiddenStemTable: 'mainOnly',
+    luckRounding: 'up',
+  };
+  // In true solar time, this birth is in the 未 hour.
+  const records = {client: [buildClient({birthTime: '15:05'})]};
+
+  async function restoreOnOtherPhone() {
+    const source = await launchStore({records, services: createProServices()});
+    await source.store.settings.update({calculationMethod});
+    const target = await launchStore({records, services: createProServices()});
+    const workspace = await target.store.openWorkspace(buildId(1));
+    await advanceTime();
+    workspace.close();
+    await restoreBackup(target, await exportBackup(source));
+    return target;
+  }
+
+  it('calculates charts with the method of the backup', async () => {
+    const {store} = await restoreOnOtherPhone();
+
+    const {chart} = await store.openWorkspace(buildId(1));
+
+    expect(chart.pillars.hour.branch).toBe('申');
+  });
+
+  it('keeps the method of the backup after a relaunch', async () => {
+    const {services} = await restoreOnOtherPhone();
+
+    const store = await relaunchStore(services);
+
+    expect(store.calculationMethod).toEqual(calculationMethod);
   });
 });
