@@ -49,7 +49,7 @@ export default {
     mainOnlyUsage:
       'A branch takes the ten god of its main stem, in the chart and in every luck period, year, month and day.',
     usage:
-      'Days are counted in Japan Standard Time, and the one count serves all four branches. A natal branch takes the ten god of its active stem. The branch of a luck period, year, month or day is read by its main stem.',
+      'Days are counted in Japan Standard Time, and the one count serves all four branches. A natal branch takes the ten god of its active stem. The branch of a luck period, or of a passing year, month or day, is read by its main stem.',
   },
   tenGods: {
     title: 'Ten gods and void branches',
@@ -143,7 +143,7 @@ export default {
     counting:
       'Stroke counts come from KANJIDIC. A character is counted as written, in the old or new form that you choose, and radicals are not restored to their full forms. You can correct any count by hand.',
     grids:
-      'The five grids follow the Kumazaki method. A one-character family or given name gains one stroke, except in the total. Above {{maxNumber}}, a number has 80 taken off.',
+      'The five grids follow the Kumazaki method. A one-character family or given name gains one stroke, except in the total. Above {{maxNumber}}, a number has {{wrapStep}} taken off.',
     unlisted:
       'A character that the dictionary lacks shows “?” until it has a count. For kana, 髙 and 𠮷, the customary count is offered. 々 takes the count of the character before it.',
     corrections:

@@ -4,6 +4,7 @@ import {
   LISTED_PERIOD_COUNT,
   LUCK_PERIOD_YEARS,
 } from '../../../bazi/luck';
+import {formatSignedNumber} from '../../../locales/formatters';
 import {
   BOND_POINTS,
   BOND_SEARCH_YEARS,
@@ -26,7 +27,7 @@ function PointsTable({title, pointsByCondition}) {
       columnWeights={[4, 1]}
       rows={Object.entries(pointsByCondition).map(([condition, points]) => [
         t(`help.conditions.${condition}`),
-        points < 0 ? `−${-points}` : `+${points}`,
+        formatSignedNumber(points),
       ])}
     />
   );

@@ -6,6 +6,7 @@ import ElementText from '../../../components/chart/element_text';
 import Row from '../../../components/layout/row';
 import AppText from '../../../components/text/app_text';
 import Badge from '../../../components/text/badge';
+import {formatSignedNumber} from '../../../locales/formatters';
 import {formatCaption} from '../../../readings/basis';
 import {describeBondReason} from '../../../readings/marriage';
 
@@ -42,9 +43,9 @@ export default function BondYearRow({bondYear}) {
             style={rowStyles.fill}>
             {describeBondReason(t, reason)}
           </AppText>
-          <AppText
-            variant="footnote"
-            color="textSecondary">{`+${reason.points}`}</AppText>
+          <AppText variant="footnote" color="textSecondary">
+            {formatSignedNumber(reason.points)}
+          </AppText>
         </Row>
       ))}
     </View>
