@@ -21,6 +21,13 @@ test('calculation method', async ({app, page, captureScreen}) => {
     .getByText(app.t('method.settings.luckRounding.label'))
     .scrollIntoViewIfNeeded();
   await captureScreen('method_on_board');
+  await app.pressButton('common.back');
+  await app.openClient('沢田', 'trace');
+  await page
+    .getByRole('radio', {name: app.t('terms.hiddenStemRole.main')})
+    .click();
+  await app.pressButton('trace.next');
+  await captureScreen('method_on_trace');
 });
 
 test('help under another method', async ({app, page, captureScreen}) => {
