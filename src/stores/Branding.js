@@ -11,21 +11,8 @@ const MAX_LOGO_BASE64_LENGTH = 4000000;
 
 /** The business name and logo at the head of a report. Settings stores the name and file name. */
 const Branding = types.model('Branding').actions(self => {
-  const {createUuid, database, fileSystem, imagePicker} = getEnv(self);
+  const {createUuid, fileSystem, imagePicker} = getEnv(self);
   const getSettings = () => getRoot(self).settings;
-
-  /** Until the settings are stored, a relaunch would still need the previous file. */
-  async function removeUnusedLogos() {
-    if (database.getSaveState('settings', {}) !== 'saved') {
-      return;
-    }
-    const {logoDirectory, logoUri} = getSettings();
-    for (const fileName of await fileSystem.listFileNames(logoDirectory)) {
-      if (fileName !== logoUri) {
-        await fileSystem.removePath(`${logoDirectory}/${fileName}`);
-      }
-    }
-  }
 
   return {
     /** Saves `text` unless it is too long, and returns whether it was accepted. */
@@ -72,13 +59,13 @@ const Branding = types.model('Branding').actions(self => {
         yield fileSystem.writeBase64(`${logoDirectory}/${fileName}`, base64);
         yield getSettings().update({logoUri: fileName});
       } finally {
-        yield removeUnusedLogos().catch(noop);
+        yield getSettings().removeUnusedLogos().catch(noop);
       }
     }),
 
     removeLogo: createExclusiveFlow(self, function* () {
       yield getSettings().update({logoUri: null});
-      yield removeUnusedLogos().catch(noop);
+      yield getSettings().removeUnusedLogos().catch(noop);
     }),
 
     /** Resolves to `{dataUri, isUnreadable}`. `dataUri` is null without a readable logo. */
