@@ -4,6 +4,10 @@ test('settings', async ({app, captureScreen}) => {
   await app.launch();
   await app.selectTab('settings.title');
   await captureScreen('settings');
+  await app
+    .getControl('button', 'settings.licenses.title')
+    .scrollIntoViewIfNeeded();
+  await captureScreen('settings_about');
   await app.pressButton('settings.disclaimer.title');
   await captureScreen('disclaimer');
   await app.pressButton('common.back');

@@ -1,7 +1,7 @@
 export default {
   title: '屋号とロゴ',
   sectionTitle: '鑑定書',
-  purpose: 'すべての鑑定書の冒頭に入ります',
+  purpose: '鑑定書の冒頭に入ります',
   businessName: '屋号',
   businessNamePlaceholder: '屋号または鑑定士名（任意）',
   preview: {

@@ -2,12 +2,10 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useServices} from '../../components/app_context';
 import AppMark from '../../components/app_mark';
-import LinkRow from '../../components/cells/link_row';
-import {CardList} from '../../components/layout/card';
 import ScrollPage from '../../components/layout/scroll_page';
-import Section from '../../components/layout/section';
 import AppText from '../../components/text/app_text';
 import {SPACING} from '../../theme/metrics';
+import AboutSection from './about_section';
 import BackupSection from './backup_section';
 import BrandingSection from './branding_section';
 import CsvSection from './csv_section';
@@ -15,36 +13,18 @@ import LanguageSection from './language_section';
 import MethodSection from './method_section';
 import SubscriptionSection from './subscription_section';
 
-export default function Settings({navigation}) {
+export default function Settings() {
   const {t} = useTranslation();
   const {appVersion} = useServices();
   return (
     <ScrollPage contentStyle={styles.content}>
       <SubscriptionSection />
-      <BrandingSection />
       <MethodSection />
+      <BrandingSection />
       <BackupSection />
       <CsvSection />
       <LanguageSection />
-      <Section title={t('settings.about')}>
-        <CardList>
-          <LinkRow
-            icon="help"
-            label={t('help.title')}
-            onPress={() => navigation.navigate('Help')}
-          />
-          <LinkRow
-            icon="info"
-            label={t('settings.disclaimer.title')}
-            onPress={() => navigation.navigate('Disclaimer')}
-          />
-          <LinkRow
-            icon="scroll"
-            label={t('settings.licenses.title')}
-            onPress={() => navigation.navigate('Licenses')}
-          />
-        </CardList>
-      </Section>
+      <AboutSection />
       <View style={styles.footer}>
         <AppMark size={44} />
         <AppText variant="heading">{t('common.appName')}</AppText>

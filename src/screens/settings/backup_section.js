@@ -12,6 +12,7 @@ export default observer(function BackupSection() {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {backup, settings, subscription} = useStore();
+  const isLocked = !subscription.canUse('backup');
   const openBackup = () => navigation.navigate('Backup');
   return (
     <Section title={t('backup.sectionTitle')}>
@@ -27,7 +28,12 @@ export default observer(function BackupSection() {
           icon="archive"
           label={t('backup.title')}
           description={describeLastBackup(t, settings.lastBackupAt)}
-          trailingIcon={subscription.canUse('backup') ? 'chevronRight' : 'lock'}
+          aria-label={
+            isLocked
+              ? t('subscription.lockedTab', {name: t('backup.title')})
+              : undefined
+          }
+          trailingIcon={isLocked ? 'lock' : 'chevronRight'}
           onPress={openBackup}
         />
       </CardList>

@@ -75,16 +75,6 @@ export default observer(function SubscriptionSection() {
           trailingIcon="externalLink"
           onPress={openManagement}
         />
-        <LinkRow
-          icon="document"
-          label={t('legal.terms.title')}
-          onPress={() => navigation.navigate('Terms')}
-        />
-        <LinkRow
-          icon="lock"
-          label={t('legal.privacy.title')}
-          onPress={() => navigation.navigate('Privacy')}
-        />
       </CardList>
     </Section>
   );
