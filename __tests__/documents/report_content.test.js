@@ -69,6 +69,21 @@ describe('sections', () => {
     ]);
   });
 
+  it.each([
+    ['weak', buildClient(), '26%です。半分未満を「身弱」'],
+    ['strong', buildPartner(), '半分以上を「身強」'],
+  ])('explains a %s day master', (_, client, expectedText) => {
+    expect(renderReport({sections: ['balance'], client}).text).toContain(
+      expectedText,
+    );
+  });
+
+  it('tells the Earth grid from the element Earth in English', () => {
+    expect(renderReport({sections: ['name'], language: 'en'}).text).toContain(
+      '水 (Water) | Earth grid',
+    );
+  });
+
   it('prints the pillars from hour to year', () => {
     const {text} = renderReport({sections: ['chart']});
 

@@ -121,6 +121,10 @@ it('sets A4 margins when hasPageMargins is true', () => {
   expect(renderReport().html).toContain('@page {size: A4; margin: 46pt}');
 });
 
+it('numbers the pages when hasPageMargins is true', () => {
+  expect(renderReport().html).toContain('counter(page) " / " counter(pages)');
+});
+
 it('has no page rule when hasPageMargins is false', () => {
   const {report} = renderReport();
 

@@ -45,6 +45,16 @@ it.each([
   expect(getSharedFile(services)).toMatchObject({fileName, mimeType});
 });
 
+it('starts the text format with a UTF-8 byte order mark', async () => {
+  const {report, services} = await openReport();
+
+  await shareReport(report, 'text');
+
+  expect(Array.from(getSharedFile(services).bytes.slice(0, 3))).toEqual([
+    0xef, 0xbb, 0xbf,
+  ]);
+});
+
 it('keeps path characters of a name out of the file name', async () => {
   const {report, services} = await openReport({
     client: buildClient({familyName: 'a/../b%'}),

@@ -68,6 +68,11 @@ export function buildEntry({
   };
 }
 
+/** Small print below a figure. As its own block, it never pushes the figure to the next page. */
+export function buildFootnotes(notes) {
+  return {type: 'footnotes', notes: notes.filter(Boolean)};
+}
+
 export function buildNotice(text) {
   return {type: 'notice', text};
 }

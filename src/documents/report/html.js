@@ -11,10 +11,11 @@ import {
   renderMonth,
   renderNameCharacters,
 } from './markup/lists';
-import {PAGE_STYLES} from './markup/page_styles';
+import {PAGE_NUMBER_STYLES, PAGE_STYLES} from './markup/page_styles';
 import {renderPersonName} from './markup/parts';
 import {
   renderBlockHeadings,
+  renderFootnotes,
   renderLetter,
   renderNotice,
   renderPassage,
@@ -45,6 +46,7 @@ const BLOCK_RENDERERS = {
   bestMonths: renderBestMonths,
   month: renderMonth,
   bondTimeline: renderBondTimeline,
+  footnotes: renderFootnotes,
   twinBoards: renderTwinBoards,
   relations: renderRelations,
   nameCharacters: renderNameCharacters,
@@ -113,7 +115,7 @@ function renderHeader({
 export function renderReportHtml(report, {hasPageMargins}) {
   const {language, header, sections, disclaimer} = report;
   const pageRule = hasPageMargins
-    ? `@page {size: A4; margin: ${PAGE_MARGIN_POINTS}pt}`
+    ? `@page {size: A4; margin: ${PAGE_MARGIN_POINTS}pt}${PAGE_NUMBER_STYLES}`
     : '';
   // `lang` is Japanese in both languages, so that kanji never take their Chinese forms. The table
   // footer repeats on every page on Android, and ends the document on iOS.

@@ -103,7 +103,8 @@ const BLOCK_FORMATTERS = {
     ),
     advice,
   ],
-  bondTimeline: ({introduction, notes}) => [introduction, ...notes],
+  bondTimeline: ({introduction}) => [introduction],
+  footnotes: ({notes}) => notes,
   twinBoards: ({headline, sides}) => [
     joinParagraphs([headline, ...sides.map(formatSide)]),
   ],

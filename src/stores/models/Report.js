@@ -1,6 +1,7 @@
 import {xor} from 'es-toolkit/array/xor';
 import {TimeoutError} from 'es-toolkit/error/TimeoutError';
 import {flow, getEnv, getParent, getRoot, types} from 'mobx-state-tree';
+import {BYTE_ORDER_MARK} from '../../documents/byte_order_mark';
 import {renderReportHtml} from '../../documents/report/html';
 import {REPORT_SECTIONS, buildReport} from '../../documents/report/model';
 import {renderReportText} from '../../documents/report/text';
@@ -119,8 +120,10 @@ const Report = types
       await files.writePdf(path, html);
     }
 
+    /** Without a byte order mark, a viewer on a Japanese system may decode the file as Shift_JIS. */
     function writeText(path, input) {
-      return fileSystem.writeText(path, renderReportText(buildReport(input)));
+      const text = renderReportText(buildReport(input));
+      return fileSystem.writeText(path, BYTE_ORDER_MARK + text);
     }
 
     return {

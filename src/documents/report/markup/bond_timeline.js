@@ -1,5 +1,4 @@
 import {buildBondTimeline} from '../../../diagrams/bond_timeline';
-import {renderFootnote} from './parts';
 import {markup} from './template';
 
 function renderBar({x, y, width, height}, isBondYear) {
@@ -33,7 +32,6 @@ export function renderBondTimeline({
   years,
   diagramLabel,
   legend,
-  notes,
 }) {
   const {width, height, baselineY, bars} = buildBondTimeline(years);
   return markup`
@@ -47,6 +45,5 @@ export function renderBondTimeline({
         ${renderLegendItem(legend.otherYear, renderBar({x: 0, y: 5, width: 8, height: 7}, false))}
         ${renderLegendItem(legend.voidYear, renderVoidMarker(4, 6, 3.25))}
       </div>
-    </figure>
-    <div class="ruled">${notes.map(renderFootnote)}</div>`;
+    </figure>`;
 }

@@ -27,7 +27,7 @@ ${ELEMENT_RULES}
 .cards {display: flex; gap: 10px; text-align: center}
 .card {flex: 1; min-width: 0; padding: 10px 14px; border: 1px solid ${COLORS.border}; border-radius: 10px}
 .cards h4 {color: ${COLORS.accent}; font-size: 16px}
-.columns {display: flex; align-items: center; gap: 24px}
+.columns {display: flex; align-items: center; gap: 24px; margin-bottom: 12px}
 .legend {display: flex; flex-wrap: wrap; justify-content: center; gap: 2px 18px; margin-top: 8px}
 .legend > span {display: flex; align-items: center; gap: 6px}
 .facts {
@@ -98,11 +98,11 @@ svg * {fill: currentColor; text-anchor: middle}
 .meter span {width: 8px; height: 13px; border-radius: 3px; background: ${COLORS.border}}
 .meter .filled {background: ${COLORS.accent}}
 
-.bond-timeline {max-width: 560px; margin-bottom: -18px}
+.bond-timeline {max-width: 520px; margin-bottom: -18px}
 
 .pair-headline {margin-bottom: 10px; color: ${COLORS.accent}; font-size: 18px; text-align: center}
 .twin-boards {display: flex; gap: 16px; padding: 0 4%}
-.pair-diagram {flex: none; width: 75%}
+.pair-diagram {flex: none; width: 70%}
 .pair-names {
   display: flex; flex-direction: column; justify-content: space-around; gap: 76px;
   font: 600 17px/1.4 var(--serif); text-align: center;

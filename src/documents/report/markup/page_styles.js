@@ -2,6 +2,15 @@
 // the height of a page.
 import {LIGHT_COLORS as COLORS} from '../../../theme/colors';
 
+// Web views before Chromium 131 ignore a margin box.
+export const PAGE_NUMBER_STYLES = `
+@page {
+  @bottom-center {
+    content: counter(page) " / " counter(pages); vertical-align: top; padding-top: 8px;
+    color: ${COLORS.textSecondary}; font: 9.5px sans-serif;
+  }
+}`;
+
 export const PAGE_STYLES = `
 * {box-sizing: border-box; margin: 0; padding: 0}
 html {

@@ -7,7 +7,7 @@ function renderSubheading({title, note, summary}) {
       <h3>${title}</h3>
       <div class="secondary">${note}</div>
     </div>
-    ${summary && markup`<p>${summary}</p>`}`;
+    ${summary && markup`<h4>${summary}</h4>`}`;
 }
 
 /** Renders the headings that must stay on the page on which `block` starts. */
@@ -36,6 +36,10 @@ export function renderLetter({paragraphs, signature}) {
       ${renderParagraphs(paragraphs)}
       ${signature && markup`<div class="signature">${signature}</div>`}
     </div>`;
+}
+
+export function renderFootnotes({notes}) {
+  return notes.map(renderFootnote);
 }
 
 export function renderNotice({text}) {

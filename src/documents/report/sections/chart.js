@@ -8,6 +8,7 @@ import {formatNamedCharacter} from '../../../readings/chart_pair';
 import {
   MISSING_VALUE,
   buildElementTile,
+  buildFootnotes,
   buildNotice,
   buildTile,
   describeStemRole,
@@ -94,6 +95,12 @@ function buildElementShare(t, chart, element) {
   };
 }
 
+function explainStrength(t, {isStrong, strengthPercent}) {
+  return t(`report.strengthExplanation.${isStrong ? 'strong' : 'weak'}`, {
+    percent: strengthPercent,
+  });
+}
+
 export function buildBalanceBlocks({t, chart}) {
   return [
     {
@@ -111,5 +118,6 @@ export function buildBalanceBlocks({t, chart}) {
         controls: t('board.diagram.controls'),
       },
     },
+    buildFootnotes([explainStrength(t, chart)]),
   ];
 }

@@ -8,6 +8,7 @@ import {describeReading} from '../../../readings/reading';
 import {
   addHeading,
   buildEntry,
+  buildFootnotes,
   buildPassage,
   buildPillarTiles,
 } from '../blocks';
@@ -48,12 +49,16 @@ function buildBondYearBlocks(t, years, bondYears) {
       otherYear: t('marriage.timeline.otherYear'),
       voidYear: t('terms.void'),
     },
-    notes: [
-      t('marriage.bondYears.footnote', {minPoints: MIN_BOND_POINTS}),
-      bondYears.some(({isVoid}) => isVoid) && t('marriage.bondYears.voidNote'),
-    ].filter(Boolean),
   };
-  return [timeline, ...bondYears.map(year => buildBondYearEntry(t, year))];
+  const footnotes = buildFootnotes([
+    t('marriage.bondYears.footnote', {minPoints: MIN_BOND_POINTS}),
+    bondYears.some(({isVoid}) => isVoid) && t('marriage.bondYears.voidNote'),
+  ]);
+  return [
+    timeline,
+    footnotes,
+    ...bondYears.map(year => buildBondYearEntry(t, year)),
+  ];
 }
 
 export function buildMarriageBlocks({t, today, chart}) {

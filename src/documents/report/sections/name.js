@@ -78,7 +78,7 @@ function buildTalentEntries(t, {elements, links}) {
 function buildCheckEntry(t, {label, element, isFavorable, outcomeLabel, text}) {
   return buildEntry({
     tiles: [buildElementTile(t, element)],
-    headline: label,
+    headline: t('report.gridName', {grid: label}),
     badge: isFavorable ? outcomeLabel : null,
     tags: [!isFavorable && outcomeLabel],
     text,

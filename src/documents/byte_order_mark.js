@@ -1,0 +1,1 @@
+export const BYTE_ORDER_MARK = '\uFEFF';
