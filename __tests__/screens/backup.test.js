@@ -41,6 +41,37 @@ it.each([
   ).toBeNull();
 });
 
+it('labels the Settings row as locked for a free user', async () => {
+  await openSettings(createTestServices());
+
+  expect(
+    screen.getByRole('button', {name: 'Backup and restore, locked'}),
+  ).toBeOnTheScreen();
+});
+
+it('does not share a zip that was written incompletely', async () => {
+  const {fileSystem, shareSheet, zipArchive} = await openBackup();
+  jest
+    .spyOn(zipArchive, 'createArchive')
+    .mockImplementation(async (inputDirectory, zipPath) =>
+      fileSystem.writeBytes(zipPath, buildBackupZip().slice(0, 200)),
+    );
+
+  await pressButton('Export backup');
+
+  expect(screen.getByText(/Free some space/)).toBeOnTheScreen();
+  expect(shareSheet.shareFile).not.toHaveBeenCalled();
+});
+
+it('says that the date is unchanged when the share result is unknown', async () => {
+  const {shareSheet} = await openBackup();
+  shareSheet.shareFile.mockResolvedValue('unknown');
+
+  await pressButton('Export backup');
+
+  expect(screen.getByText(/last backup is unchanged/)).toBeOnTheScreen();
+});
+
 it('prompts in Settings when old records were never backed up', async () => {
   await openSettings();
 

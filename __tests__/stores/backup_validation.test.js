@@ -181,3 +181,32 @@ it.each(['/', '\\'])(
     ).toEqual(LOGO_BYTES);
   },
 );
+
+it('restores without a logo that cannot be extracted', async () => {
+  const app = await launchProStore();
+  const {zipArchive} = app.services;
+  const extractEntry = zipArchive.extractEntry.bind(zipArchive);
+  jest
+    .spyOn(zipArchive, 'extractEntry')
+    .mockImplementationOnce(extractEntry)
+    .mockRejectedValueOnce(new Error('CRC mismatch'));
+  const records = {settings: [buildSettings({logoUri: 'a.png'})]};
+
+  await restoreBackup(app, buildBackupZip({records}, {'logo.png': LOGO_BYTES}));
+
+  expect(app.store.settings).toMatchObject({
+    businessName: '四柱堂',
+    logoUri: null,
+  });
+});
+
+it('never takes a future date as that of the last backup', async () => {
+  const app = await launchProStore();
+
+  await restoreBackup(
+    app,
+    buildBackupZip({createdAt: '2099-01-01T00:00:00.000Z'}),
+  );
+
+  expect(app.store.settings.lastBackupAt).toMatch(/^2027-01/);
+});

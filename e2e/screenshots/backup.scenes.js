@@ -44,6 +44,21 @@ test('backup export', async ({app, page, captureScreen}) => {
   await captureScreen('backup_exported');
 });
 
+test('backup shared on Android', async ({app, page, captureScreen}) => {
+  await app.launch({clientCount: 1, billing: 'pro'});
+  await page.evaluate(() =>
+    Object.assign(window.previewServices.shareSheet, {
+      hasSaveTarget: false,
+      shareFile: async () => 'unknown',
+    }),
+  );
+  await openBackup(app);
+  await app.pressButton('backup.export.action');
+  await captureScreen('backup_destination');
+  await app.pressButton('common.exportDestination.share');
+  await captureScreen('backup_share_unknown');
+});
+
 test('backup faults', async ({app, page, captureScreen}) => {
   await app.launch({clientCount: 1, billing: 'pro'});
   await page.evaluate(() =>

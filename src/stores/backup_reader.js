@@ -62,6 +62,19 @@ export async function readBackupFile(
     return path;
   }
 
+  async function readLogo(entry) {
+    try {
+      const base64 = await fileSystem.readBase64(await extractEntry(entry));
+      const format = detectImageFormat(base64);
+      return format && {base64, extension: format.extension};
+    } catch (error) {
+      if (error.reason === 'damagedZip') {
+        return null;
+      }
+      throw error;
+    }
+  }
+
   const databasePath = await extractEntry(findEntry(DATABASE_FILE_NAME));
   const backup = await parseDatabase(
     await fileSystem.readText(databasePath),
@@ -69,10 +82,5 @@ export async function readBackupFile(
   );
   const logoUri = backup.recordsByType.settings[0]?.logoUri;
   const logoEntry = logoUri && findEntry(getLogoEntryName(logoUri));
-  if (!logoEntry) {
-    return {...backup, logo: null};
-  }
-  const base64 = await fileSystem.readBase64(await extractEntry(logoEntry));
-  const format = detectImageFormat(base64);
-  return {...backup, logo: format && {base64, extension: format.extension}};
+  return {...backup, logo: logoEntry ? await readLogo(logoEntry) : null};
 }

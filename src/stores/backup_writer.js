@@ -68,5 +68,7 @@ export async function writeBackupFile(
   await zipArchive
     .createArchive(workingDirectory, zipPath)
     .catch(rejectWith('diskFull'));
+  // A zip's entry list is written last, so a truncated file has none.
+  await zipArchive.listEntries(zipPath).catch(rejectWith('diskFull'));
   return snapshot;
 }

@@ -1,6 +1,6 @@
 /**
  * Why a backup cannot be made or restored. `reason` is a key under `backup.errors` in the locales.
- * `location` names the record at fault, such as 'note #3', and never holds client data.
+ * `location` is `{type, number}` of the record at fault, where `number` counts from 1.
  */
 export default class BackupError extends Error {
   constructor(reason, location) {

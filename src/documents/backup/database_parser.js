@@ -9,10 +9,10 @@ import {buildRecordKey} from '../../storage/keys';
 import {RECORD_TYPES} from '../../storage/record_types';
 import {TimestampSchema} from '../../storage/schemas/fields';
 import {forEachInBatches} from '../../utils/batches';
+import {BYTE_ORDER_MARK} from '../byte_order_mark';
 import BackupError from './BackupError';
 import {FORMAT_NAME, REPLACEMENT_CHARACTER} from './DatabaseSerializer';
 
-const BYTE_ORDER_MARK = '\uFEFF';
 const RECORDS_PER_BATCH = 150;
 
 const DocumentSchema = v.object({
@@ -53,7 +53,7 @@ function createRecordParser(type, clientIds) {
   const {schema, scope} = RECORD_TYPES[type];
   const keys = new Set();
   const createError = reason =>
-    new BackupError(reason, `${type} #${keys.size + 1}`);
+    new BackupError(reason, {type, number: keys.size + 1});
 
   return function parseRecord(input) {
     const {success, output: record} = v.safeParse(schema, input);

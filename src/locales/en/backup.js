@@ -1,6 +1,6 @@
 export default {
   title: 'Backup and restore',
-  sectionTitle: 'Backup',
+  sectionTitle: 'Your records',
   lastBackup: 'Last backup: {{date}}',
   neverBackedUp: 'Never backed up',
   pleaseWait: 'Please wait until this has finished',
@@ -28,7 +28,7 @@ export default {
     progress: 'Creating the backup',
     completed: 'Backup exported.',
     unknown:
-      'This phone does not report whether a shared file arrived, so the date above is unchanged. Check the destination, or use “Save to device”.',
+      'This phone does not report whether a shared file arrived, so the date of your last backup is unchanged. Check the destination, or use “Save to device”.',
     omitted_one:
       "{{count}} record couldn't be read and was left out. It is still kept on this phone.",
     omitted_other:
@@ -78,6 +78,18 @@ export default {
     message_one: 'This phone now has {{count}} client.',
     message_other: 'This phone now has {{count}} clients.',
     showClients: 'Show clients',
+  },
+  location: '{{type}} #{{number}}',
+  recordTypes: {
+    client: 'client',
+    note: 'note',
+    historyEntry: 'reading',
+    nameOverride: 'stroke count',
+    nameForm: 'character form',
+    reportMessage: 'personal message',
+    topicEdit: 'topic edit',
+    drillStat: 'drill result',
+    settings: 'settings',
   },
   errors: {
     notZip:

@@ -1,6 +1,6 @@
 export default {
   title: 'バックアップと復元',
-  sectionTitle: 'バックアップ',
+  sectionTitle: '記録の保管',
   lastBackup: '前回：{{date}}',
   neverBackedUp: 'バックアップ未作成',
   pleaseWait: '処理が終わるまでお待ちください',
@@ -29,7 +29,7 @@ export default {
     progress: 'バックアップを作成中',
     completed: 'バックアップを書き出しました。',
     unknown:
-      'この端末では共有の結果を確認できないため、上の日付は更新していません。共有先を確かめるか、「端末に保存」をお使いください。',
+      'この端末では共有の結果を確認できないため、バックアップの日付は更新していません。共有先を確かめるか、「端末に保存」をお使いください。',
     omitted:
       '読み込めない記録{{count}}件は含まれていません。削除せず、この端末に残してあります。',
   },
@@ -77,6 +77,18 @@ export default {
     message: 'この端末の顧客は{{count}}人になりました。',
     showClients: '顧客一覧を見る',
   },
+  location: '{{type}}の{{number}}件目',
+  recordTypes: {
+    client: '顧客',
+    note: 'メモ',
+    historyEntry: '鑑定履歴',
+    nameOverride: '画数の修正',
+    nameForm: '字体の選択',
+    reportMessage: 'メッセージ',
+    topicEdit: 'テーマの編集',
+    drillStat: 'ドリルの成績',
+    settings: '設定',
+  },
   errors: {
     notZip:
       'zipファイルではありません。名前が「Yohashira_backup」で始まるファイルを選んでください。',
@@ -99,7 +111,7 @@ export default {
     invalidRecord:
       '内容が正しくない記録があります（{{location}}）。別のバックアップを選んでください。',
     duplicateRecord:
-      '同じ記録が重複しています（{{location}}）。別のバックアップを選んでください。',
+      '重複した記録があります（{{location}}）。別のバックアップを選んでください。',
     orphanedRecord:
       '対応する顧客のない記録があります（{{location}}）。別のバックアップを選んでください。',
     unreadableFile:

@@ -24,9 +24,16 @@ export function describeReminder(t, lastBackupAt) {
   });
 }
 
+function describeLocation(t, {type, number}) {
+  return t('backup.location', {type: t(`backup.recordTypes.${type}`), number});
+}
+
 export function describeFailure(t, {reason, location}) {
   return [
-    t(`backup.errors.${reason}`, {location, limit: MAX_UNPACKED_MEGABYTES}),
+    t(`backup.errors.${reason}`, {
+      location: location && describeLocation(t, location),
+      limit: MAX_UNPACKED_MEGABYTES,
+    }),
     t('backup.unchanged'),
   ].join(t('format.sentenceSeparator'));
 }

@@ -6,6 +6,7 @@ import {switchGeneration} from '../../storage/generations';
 import {countRecords} from '../../storage/snapshot';
 import {assertCanCopyFile, readBackupFile} from '../backup_reader';
 import {createExclusiveFlow} from '../exclusive_flow';
+import {createTimestamp} from '../timestamp';
 
 const COUNTED_TYPES = ['client', 'note', 'historyEntry'];
 // The rest of the progress stands for reloading and for removing the old records.
@@ -63,12 +64,14 @@ const Restore = types
     async function writeCandidate({createdAt, recordsByType, logo}) {
       const {logoDirectory} = getRoot(self).settings;
       const logoUri = logo && `${createUuid()}.${logo.extension}`;
+      const now = createTimestamp(self);
       const settings = {
         businessName: null,
         calculationMethod: DEFAULT_CALCULATION_METHOD,
         ...recordsByType.settings[0],
         logoUri,
-        lastBackupAt: createdAt,
+        // A future createdAt, from a wrong clock, would suppress the backup reminder.
+        lastBackupAt: createdAt < now ? createdAt : now,
       };
       try {
         if (logo) {
