@@ -64,6 +64,42 @@ it.each([
   },
 );
 
+describe('with two notes of one client', () => {
+  const twoNoteRecords = {
+    client: [buildClient()],
+    note: [
+      buildNote({id: buildId(101), body: '春に\n留学'}),
+      buildNote({id: buildId(102), body: '秋に\n転職'}),
+    ],
+  };
+
+  it('does not match across the two', async () => {
+    const {store} = await launchStore({records: twoNoteRecords});
+
+    expect(searchFamilyNames(store, '留学\n秋に')).toEqual([]);
+  });
+
+  it('finds the note that matches', async () => {
+    const {store} = await launchStore({records: twoNoteRecords});
+
+    expect(store.searchIndex.findEntry(buildId(1), '転職')).toMatchObject({
+      type: 'note',
+      id: buildId(102),
+    });
+  });
+
+  it('keeps the second searchable when the first is rewritten', async () => {
+    const {store} = await launchStore({records: twoNoteRecords});
+    const {journal} = await store.openWorkspace(buildId(1));
+
+    await journal.updateNote(buildId(101), '開業');
+
+    expect(store.searchIndex.findEntry(buildId(1), '転職').id).toBe(
+      buildId(102),
+    );
+  });
+});
+
 it('reports an index that could not be built', async () => {
   const {store, services} = await launchStore({records});
   services.storage.fault = 'unreadable';

@@ -186,6 +186,13 @@ export default class Database {
     return this.storage.listIds(buildCollectionPath(this.generation, 'client'));
   }
 
+  /** Returns the key index's own copy of a record's `id`, so that keeping it costs no memory. */
+  internRecordId(type, {id, clientId}) {
+    const collectionPath = buildCollectionPath(this.generation, type, clientId);
+    const storedIds = this.storage.listIds(collectionPath);
+    return storedIds[storedIds.indexOf(id)] ?? id;
+  }
+
   /** Lists the stored and the unsaved keys of a collection. */
   listKeys(type, clientId, generation = this.generation) {
     const collectionPath = buildCollectionPath(generation, type, clientId);

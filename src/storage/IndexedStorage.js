@@ -1,4 +1,6 @@
 import {chunk} from 'es-toolkit/array/chunk';
+import {difference} from 'es-toolkit/array/difference';
+import {union} from 'es-toolkit/array/union';
 
 // Each key is an SQL variable, and older Android versions allow 999 in a statement.
 export const MAX_KEYS_PER_CALL = 500;
@@ -7,14 +9,15 @@ export const MAX_KEYS_PER_CALL = 500;
 export default class IndexedStorage {
   constructor(storage) {
     this.storage = storage;
+    // The ids are in arrays: on Hermes, Sets take twice the memory and twice the time to fill.
     this.idsByCollection = new Map();
   }
 
   async open() {
     await this.storage.open();
-    const keys = await this.storage.getAllKeys();
-    this.idsByCollection.clear();
-    keys.forEach(key => this.addToIndex(key));
+    this.idsByCollection = groupIdsByCollection(
+      await this.storage.getAllKeys(),
+    );
   }
 
   listCollectionPaths() {
@@ -22,7 +25,7 @@ export default class IndexedStorage {
   }
 
   listIds(collectionPath) {
-    return Array.from(this.idsByCollection.get(collectionPath) ?? []);
+    return this.idsByCollection.get(collectionPath) ?? [];
   }
 
   listKeys(collectionPath) {
@@ -30,8 +33,7 @@ export default class IndexedStorage {
   }
 
   hasKey(key) {
-    const {collectionPath, id} = splitKey(key);
-    return this.idsByCollection.get(collectionPath)?.has(id) ?? false;
+    return this.listKeys(getCollectionPath(key)).includes(key);
   }
 
   /** Resolves to a `[key, value]` pair for each of `keys`. An absent key has the value null. */
@@ -48,41 +50,48 @@ export default class IndexedStorage {
   async writePairs(pairs) {
     for (const pairBatch of chunk(pairs, MAX_KEYS_PER_CALL)) {
       await this.storage.setMany(Object.fromEntries(pairBatch));
-      pairBatch.forEach(([key]) => this.addToIndex(key));
+      this.updateIndex(
+        pairBatch.map(([key]) => key),
+        union,
+      );
     }
   }
 
   async removeKeys(keys) {
     for (const keyBatch of chunk(keys, MAX_KEYS_PER_CALL)) {
       await this.storage.removeMany(keyBatch);
-      keyBatch.forEach(key => this.removeFromIndex(key));
+      this.updateIndex(keyBatch, difference);
     }
   }
 
-  addToIndex(key) {
-    const {collectionPath, id} = splitKey(key);
-    let ids = this.idsByCollection.get(collectionPath);
-    if (!ids) {
-      ids = new Set();
-      this.idsByCollection.set(collectionPath, ids);
-    }
-    ids.add(id);
-  }
-
-  removeFromIndex(key) {
-    const {collectionPath, id} = splitKey(key);
-    const ids = this.idsByCollection.get(collectionPath);
-    ids?.delete(id);
-    if (ids?.size === 0) {
-      this.idsByCollection.delete(collectionPath);
-    }
+  /** Sets the ids of each collection in `keys` to `combineIds(indexedIds, idsOfKeys)`. */
+  updateIndex(keys, combineIds) {
+    groupIdsByCollection(keys).forEach((changedIds, collectionPath) => {
+      const ids = combineIds(this.listIds(collectionPath), changedIds);
+      if (ids.length > 0) {
+        this.idsByCollection.set(collectionPath, ids);
+      } else {
+        this.idsByCollection.delete(collectionPath);
+      }
+    });
   }
 }
 
-function splitKey(key) {
-  const separatorIndex = key.lastIndexOf('/');
-  return {
-    collectionPath: key.slice(0, separatorIndex),
-    id: key.slice(separatorIndex + 1),
-  };
+function getCollectionPath(key) {
+  return key.slice(0, key.lastIndexOf('/'));
+}
+
+function groupIdsByCollection(keys) {
+  const idsByCollection = new Map();
+  keys.forEach(key => {
+    const collectionPath = getCollectionPath(key);
+    const id = key.slice(collectionPath.length + 1);
+    const ids = idsByCollection.get(collectionPath);
+    if (ids) {
+      ids.push(id);
+    } else {
+      idsByCollection.set(collectionPath, [id]);
+    }
+  });
+  return idsByCollection;
 }

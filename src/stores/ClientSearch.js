@@ -22,7 +22,7 @@ const ClientSearch = types
       return hasDateForm && self.results.length === 0 ? error : null;
     },
 
-    /** The matching clients in list order. `matchedEntry` is set when only a text matched. */
+    /** The matching clients in list order. `isTextMatch` is set when only a text matched. */
     get results() {
       const {clients, searchIndex} = getRoot(self);
       const {foldedQuery} = self;
@@ -32,7 +32,7 @@ const ClientSearch = types
 
       const {matchesName} = clients;
       const {date} = self.dateQuery;
-      const findEntry = searchIndex.createMatcher(foldedQuery);
+      const matchesText = searchIndex.createMatcher(foldedQuery);
       return clients.sorted
         .map(client => {
           if (
@@ -41,8 +41,7 @@ const ClientSearch = types
           ) {
             return {client};
           }
-          const matchedEntry = findEntry(client.id);
-          return matchedEntry && {client, matchedEntry};
+          return matchesText(client.id) && {client, isTextMatch: true};
         })
         .filter(Boolean);
     },

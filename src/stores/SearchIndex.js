@@ -1,8 +1,13 @@
 import {flow, getEnv, getRoot, types} from 'mobx-state-tree';
 import {findExcerpt} from '../utils/excerpt';
 import {foldText} from '../utils/text_folding';
+import {EMPTY_DOCUMENT, appendEntries, listEntries} from './search_document';
 
 const TEXT_FIELDS = {note: 'body', historyEntry: 'summary'};
+
+function getDocument(documentsByClientId, clientId) {
+  return documentsByClientId.get(clientId) ?? EMPTY_DOCUMENT;
+}
 
 /** The folded text of every note and history entry. The originals stay in storage. */
 const SearchIndex = types
@@ -14,15 +19,24 @@ const SearchIndex = types
   })
   .volatile(() => ({
     // The map is too large to observe, so a change replaces its wrapper instead.
-    index: {entriesByClientId: new Map()},
+    index: {documentsByClientId: new Map()},
     idsChangedDuringBuild: new Set(),
   }))
   .views(self => ({
-    /** Returns a function from a client id to its first entry that contains `foldedQuery`. */
+    /** Returns a function from a client id to whether any of its texts contains `foldedQuery`. */
     createMatcher(foldedQuery) {
-      const {entriesByClientId} = self.index;
-      const isMatch = entry => entry.foldedText.includes(foldedQuery);
-      return clientId => entriesByClientId.get(clientId)?.find(isMatch);
+      const {documentsByClientId} = self.index;
+      return clientId =>
+        getDocument(documentsByClientId, clientId).foldedTexts.includes(
+          foldedQuery,
+        );
+    },
+
+    /** Returns the first entry of `clientId` that contains `foldedQuery`, or undefined. */
+    findEntry(clientId, foldedQuery) {
+      return listEntries(
+        getDocument(self.index.documentsByClientId, clientId),
+      ).find(entry => entry.foldedText.includes(foldedQuery));
     },
 
     /** Resolves to the excerpt of a matching entry, or to null when it no longer matches. */
@@ -35,14 +49,20 @@ const SearchIndex = types
     },
   }))
   .actions(self => {
-    function appendEntry(entriesByClientId, type, record) {
-      const entries = entriesByClientId.get(record.clientId) ?? [];
-      entries.push({
+    const {database} = getEnv(self);
+
+    function appendRecord(documentsByClientId, type, record) {
+      const entry = {
         type,
-        id: record.id,
+        id: database.internRecordId(type, record),
         foldedText: foldText(record[TEXT_FIELDS[type]]),
-      });
-      entriesByClientId.set(record.clientId, entries);
+      };
+      documentsByClientId.set(
+        record.clientId,
+        appendEntries(getDocument(documentsByClientId, record.clientId), [
+          entry,
+        ]),
+      );
     }
 
     function notifyObservers() {
@@ -51,19 +71,19 @@ const SearchIndex = types
 
     return {
       build: flow(function* () {
-        const entriesByClientId = new Map();
+        const documentsByClientId = new Map();
         const changedIds = new Set();
         const clientIds = getRoot(self).clients.all.map(client => client.id);
-        self.index = {entriesByClientId};
+        self.index = {documentsByClientId};
         self.idsChangedDuringBuild = changedIds;
         self.status = 'building';
 
         let status = 'ready';
         try {
           for (const type of Object.keys(TEXT_FIELDS)) {
-            yield getEnv(self).database.scanRecords(type, clientIds, record => {
+            yield database.scanRecords(type, clientIds, record => {
               if (!changedIds.has(record.id)) {
-                appendEntry(entriesByClientId, type, record);
+                appendRecord(documentsByClientId, type, record);
               }
             });
           }
@@ -71,7 +91,7 @@ const SearchIndex = types
           status = 'failed';
         }
         const isLatestBuild =
-          self.index.entriesByClientId === entriesByClientId;
+          self.index.documentsByClientId === documentsByClientId;
         if (isLatestBuild) {
           self.status = status;
           notifyObservers();
@@ -80,22 +100,24 @@ const SearchIndex = types
 
       setRecord(type, record) {
         self.removeRecord(record);
-        appendEntry(self.index.entriesByClientId, type, record);
+        appendRecord(self.index.documentsByClientId, type, record);
       },
 
       removeRecord({id, clientId}) {
-        const {entriesByClientId} = self.index;
-        const entries = entriesByClientId.get(clientId) ?? [];
-        entriesByClientId.set(
+        const {documentsByClientId} = self.index;
+        const otherEntries = listEntries(
+          getDocument(documentsByClientId, clientId),
+        ).filter(entry => entry.id !== id);
+        documentsByClientId.set(
           clientId,
-          entries.filter(entry => entry.id !== id),
+          appendEntries(EMPTY_DOCUMENT, otherEntries),
         );
         self.idsChangedDuringBuild.add(id);
         notifyObservers();
       },
 
       removeClient(clientId) {
-        self.index.entriesByClientId.delete(clientId);
+        self.index.documentsByClientId.delete(clientId);
       },
     };
   });

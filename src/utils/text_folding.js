@@ -17,6 +17,15 @@ const MAX_ARGUMENT_COUNT = 8192;
 // faster than a Map or a regular expression. Zero means unchanged.
 const bmpReplacements = new Uint16Array(LAST_BMP_CODE_POINT + 1);
 const supplementaryReplacements = new Map();
+// Shared by all calls, because writing to it is twice as fast as Array.prototype.push.
+const outputBuffer = new Uint32Array(MAX_ARGUMENT_COUNT);
+
+function readOutputBuffer(codePointCount) {
+  return String.fromCodePoint.apply(
+    null,
+    outputBuffer.subarray(0, codePointCount),
+  );
+}
 
 function setReplacement(codePoint, replacement) {
   if (codePoint > LAST_BMP_CODE_POINT) {
@@ -53,9 +62,10 @@ for (const [form, commonForm] of Object.entries({
  */
 export function foldText(text) {
   const normalized = text.normalize('NFKC').toLowerCase();
+  const {length} = normalized;
   let folded = '';
-  let codePoints = [];
-  for (let index = 0; index < normalized.length; index++) {
+  let bufferedCount = 0;
+  for (let index = 0; index < length; index++) {
     const codePoint = normalized.codePointAt(index);
     let replacement = bmpReplacements[codePoint];
     if (codePoint > LAST_BMP_CODE_POINT) {
@@ -63,12 +73,12 @@ export function foldText(text) {
       index++;
     }
     if (replacement !== DROPPED) {
-      codePoints.push(replacement || codePoint);
+      outputBuffer[bufferedCount++] = replacement || codePoint;
     }
-    if (codePoints.length === MAX_ARGUMENT_COUNT) {
-      folded += String.fromCodePoint.apply(null, codePoints);
-      codePoints = [];
+    if (bufferedCount === MAX_ARGUMENT_COUNT) {
+      folded += readOutputBuffer(bufferedCount);
+      bufferedCount = 0;
     }
   }
-  return folded + String.fromCodePoint.apply(null, codePoints);
+  return folded + readOutputBuffer(bufferedCount);
 }

@@ -18,25 +18,21 @@ import ClientSummary from './client_summary';
 import EditableRow from './editable_row';
 import {rowStyles} from './row_styles';
 
-const MatchedExcerpt = observer(function MatchedExcerpt({
-  clientId,
-  matchedEntry,
-}) {
+function EntryExcerpt({clientId, entry, foldedQuery}) {
   const {t} = useTranslation();
-  const {searchIndex, clientSearch} = useStore();
-  const {foldedQuery} = clientSearch;
+  const {searchIndex} = useStore();
   const [excerpt, setExcerpt] = useState(null);
 
   // Reads finish in the order they start. If one fails, the row is still a match.
   useEffect(() => {
     searchIndex
-      .readExcerpt(clientId, matchedEntry, foldedQuery)
+      .readExcerpt(clientId, entry, foldedQuery)
       .then(setExcerpt, noop);
-  }, [searchIndex, clientId, matchedEntry, foldedQuery]);
+  }, [searchIndex, clientId, entry, foldedQuery]);
 
   return (
     <Row>
-      <Badge label={t(`notes.type.${matchedEntry.type}`)} />
+      <Badge label={t(`notes.type.${entry.type}`)} />
       {excerpt && (
         <ExcerptText
           excerpt={excerpt}
@@ -46,12 +42,28 @@ const MatchedExcerpt = observer(function MatchedExcerpt({
       )}
     </Row>
   );
+}
+
+const MatchedExcerpt = observer(function MatchedExcerpt({clientId}) {
+  const {searchIndex, clientSearch} = useStore();
+  const {foldedQuery} = clientSearch;
+  const entry = searchIndex.findEntry(clientId, foldedQuery);
+  return (
+    entry && (
+      <EntryExcerpt
+        key={entry.id}
+        clientId={clientId}
+        entry={entry}
+        foldedQuery={foldedQuery}
+      />
+    )
+  );
 });
 
 /** `onOpen`, `onEdit` and `onDelete` receive the client. */
 export default observer(function ClientRow({
   client,
-  matchedEntry,
+  isTextMatch,
   onOpen,
   onEdit,
   onDelete,
@@ -86,13 +98,7 @@ export default observer(function ClientRow({
           <Icon name="chevronRight" size={16} />
         </Row>
       </Row>
-      {matchedEntry && (
-        <MatchedExcerpt
-          key={matchedEntry.id}
-          clientId={client.id}
-          matchedEntry={matchedEntry}
-        />
-      )}
+      {isTextMatch && <MatchedExcerpt clientId={client.id} />}
     </EditableRow>
   );
 });
