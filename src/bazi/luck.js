@@ -1,3 +1,4 @@
+import {range} from 'es-toolkit/math/range';
 import {MS_PER_DAY, calculateAge} from '../utils/dates';
 import {getCycleIndex, getCyclePillar} from './cycle';
 import {getPolarity} from './elements';
@@ -6,6 +7,7 @@ export const LUCK_PERIOD_YEARS = 10;
 export const LISTED_PERIOD_COUNT = 10;
 export const DAYS_PER_LUCK_YEAR = 3;
 
+const LISTED_PERIOD_NUMBERS = range(1, LISTED_PERIOD_COUNT + 1);
 const MONTHS_PER_YEAR = 12;
 const MS_PER_LUCK_MONTH = (DAYS_PER_LUCK_YEAR * MS_PER_DAY) / MONTHS_PER_YEAR;
 const CYCLE_STEPS = {forward: 1, backward: -1};
@@ -48,10 +50,9 @@ export function calculateLuck(chart) {
   );
 
   const monthCycleIndex = getCycleIndex(pillars.month);
-  const periods = [];
-  for (let number = 1; number <= LISTED_PERIOD_COUNT; number++) {
-    periods.push(buildPeriod(monthCycleIndex, direction, startAge, number));
-  }
+  const periods = LISTED_PERIOD_NUMBERS.map(number =>
+    buildPeriod(monthCycleIndex, direction, startAge, number),
+  );
   return {
     direction,
     startAge,

@@ -32,20 +32,22 @@ export function getRelationTypes(first, second) {
 }
 
 /** `part` is 'stem' or 'branch'. */
-function buildRelations(types, first, second, part) {
+function appendRelations(relations, types, first, second, part) {
   const positions = [first.position, second.position];
   const characters = [first[part], second[part]];
-  return types.map(type => ({type, positions, characters}));
+  for (let index = 0; index < types.length; index++) {
+    relations.push({type: types[index], positions, characters});
+  }
 }
 
 function appendPillarRelations(relations, first, second) {
   const stemTypes = getRelationTypes(first.stem, second.stem);
   if (stemTypes.length > 0) {
-    relations.push(...buildRelations(stemTypes, first, second, 'stem'));
+    appendRelations(relations, stemTypes, first, second, 'stem');
   }
   const branchTypes = getRelationTypes(first.branch, second.branch);
   if (branchTypes.length > 0) {
-    relations.push(...buildRelations(branchTypes, first, second, 'branch'));
+    appendRelations(relations, branchTypes, first, second, 'branch');
   }
 }
 

@@ -37,9 +37,10 @@ function sumElementWeights(pillars) {
     const weightPerDay =
       (BRANCH_POINTS[position] * WEIGHT_PER_POINT) / DAYS_PER_TERM_MONTH;
     weights[getElement(stem)] += STEM_POINTS * WEIGHT_PER_POINT;
-    hiddenStems.forEach(({element, dayCount}) => {
+    for (let index = 0; index < hiddenStems.length; index++) {
+      const {element, dayCount} = hiddenStems[index];
       weights[element] += dayCount * weightPerDay;
-    });
+    }
   });
   return weights;
 }
