@@ -9,6 +9,7 @@ import {
 } from '../../src/utils/dates';
 import {listMunicipalities, listPrefectures} from '../../src/utils/places';
 import {pickElement, pickInteger} from '../../src/utils/sampling';
+import {buildNoteText} from './note_text';
 import {createSeededRandom, createSeededUuid} from './random';
 import {
   FAMILY_NAMES,
@@ -43,14 +44,6 @@ function pickClientRow(random) {
     random() < UNKNOWN_TIME_RATE ? null : toTimeString(birth),
     pickElement(random, municipalities).code,
   ];
-}
-
-function buildNoteBody(random, minLength) {
-  let body = '';
-  while (body.length < minLength) {
-    body += pickElement(random, NOTE_SENTENCES);
-  }
-  return body.slice(0, NOTE_LENGTH);
 }
 
 function buildClientEntries(random, clientIndex, now) {
@@ -92,7 +85,9 @@ function buildClientEntries(random, clientIndex, now) {
   const notes = timestamps.map(createdAt => ({
     id: createSeededUuid(random),
     clientId,
-    body: buildNoteBody(random, isFeatured ? 1 : NOTE_LENGTH),
+    body: isFeatured
+      ? pickElement(random, NOTE_SENTENCES)
+      : buildNoteText(random, NOTE_LENGTH),
     createdAt,
     updatedAt: createdAt,
   }));
