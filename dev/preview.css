@@ -60,3 +60,9 @@ div:has(+ input[role='switch']) {
 div:has(+ .blur) {
   filter: blur(8px);
 }
+
+/* A covered screen keeps its size, as on a phone. With none, a virtualised list renders every row. */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
