@@ -12,7 +12,6 @@ import {CLIENT_SCOPED_TYPES} from './record_types';
 import RecordDecoder, {TOMBSTONE} from './RecordDecoder';
 
 // Sized so that one batch of background work takes less than a frame.
-const SCAN_CLIENTS_PER_BATCH = 50;
 const SCAN_KEYS_PER_READ = 250;
 const SCAN_CHARACTERS_PER_BATCH = 16000;
 
@@ -81,17 +80,13 @@ export default class Database {
         visit(record);
       }
     };
-    for (const clientIdBatch of chunk(clientIds, SCAN_CLIENTS_PER_BATCH)) {
-      const keys = clientIdBatch.flatMap(clientId =>
-        this.listKeys(type, clientId),
-      );
-      for (const keyBatch of chunk(keys, SCAN_KEYS_PER_READ)) {
-        const pairs = await this.enqueue(() => this.readLatestPairs(keyBatch));
-        await forEachInBatches(pairs, visitPair, {
-          costPerBatch: SCAN_CHARACTERS_PER_BATCH,
-          getCost: ([, value]) => value?.length ?? 0,
-        });
-      }
+    const keys = clientIds.flatMap(clientId => this.listKeys(type, clientId));
+    for (const keyBatch of chunk(keys, SCAN_KEYS_PER_READ)) {
+      const pairs = await this.enqueue(() => this.readLatestPairs(keyBatch));
+      await forEachInBatches(pairs, visitPair, {
+        costPerBatch: SCAN_CHARACTERS_PER_BATCH,
+        getCost: ([, value]) => value?.length ?? 0,
+      });
     }
   }
 

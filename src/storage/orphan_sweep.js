@@ -2,7 +2,7 @@ import {noop} from 'es-toolkit/function/noop';
 import {forEachInBatches} from '../utils/batches';
 import {isOfOtherGeneration, parseCollectionPath} from './keys';
 
-const COLLECTIONS_PER_BATCH = 1000;
+const COLLECTIONS_PER_BATCH = 250;
 
 /** A client whose record is unreadable still has its key, so its notes are not orphans. */
 function createOrphanPredicate(database) {

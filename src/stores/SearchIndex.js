@@ -1,12 +1,24 @@
+import {chunk} from 'es-toolkit/array/chunk';
+import {groupBy} from 'es-toolkit/array/groupBy';
 import {flow, getEnv, getRoot, types} from 'mobx-state-tree';
-import {findExcerpt} from '../utils/excerpt';
 import {foldText} from '../utils/text_folding';
 import {EMPTY_DOCUMENT, appendEntries, listEntries} from './search_document';
 
 const TEXT_FIELDS = {note: 'body', historyEntry: 'summary'};
+const CLIENTS_PER_BATCH = 25;
 
 function getDocument(documentsByClientId, clientId) {
   return documentsByClientId.get(clientId) ?? EMPTY_DOCUMENT;
+}
+
+function addEntries(documentsByClientId, entries) {
+  const entriesByClientId = groupBy(entries, entry => entry.clientId);
+  for (const [clientId, clientEntries] of Object.entries(entriesByClientId)) {
+    documentsByClientId.set(
+      clientId,
+      appendEntries(getDocument(documentsByClientId, clientId), clientEntries),
+    );
+  }
 }
 
 /** The folded text of every note and history entry. The originals stay in storage. */
@@ -39,30 +51,32 @@ const SearchIndex = types
       ).find(entry => entry.foldedText.includes(foldedQuery));
     },
 
-    /** Resolves to the excerpt of a matching entry, or to null when it no longer matches. */
-    async readExcerpt(clientId, {type, id}, foldedQuery) {
-      const record = await getEnv(self).database.readRecord(type, {
-        id,
-        clientId,
-      });
-      return record && findExcerpt(record[TEXT_FIELDS[type]], foldedQuery);
+    /** Resolves to the text of a record as it was typed, or to null when the record is absent. */
+    async readText(type, identity) {
+      const record = await getEnv(self).database.readRecord(type, identity);
+      return record && record[TEXT_FIELDS[type]];
     },
   }))
   .actions(self => {
     const {database} = getEnv(self);
 
-    function appendRecord(documentsByClientId, type, record) {
-      const entry = {
+    function buildEntry(type, record) {
+      return {
         type,
         id: database.internRecordId(type, record),
+        clientId: record.clientId,
         foldedText: foldText(record[TEXT_FIELDS[type]]),
       };
-      documentsByClientId.set(
-        record.clientId,
-        appendEntries(getDocument(documentsByClientId, record.clientId), [
-          entry,
-        ]),
-      );
+    }
+
+    async function readEntries(clientIds) {
+      const entries = [];
+      for (const type of Object.keys(TEXT_FIELDS)) {
+        await database.scanRecords(type, clientIds, record =>
+          entries.push(buildEntry(type, record)),
+        );
+      }
+      return entries;
     }
 
     function notifyObservers() {
@@ -80,12 +94,12 @@ const SearchIndex = types
 
         let status = 'ready';
         try {
-          for (const type of Object.keys(TEXT_FIELDS)) {
-            yield database.scanRecords(type, clientIds, record => {
-              if (!changedIds.has(record.id)) {
-                appendRecord(documentsByClientId, type, record);
-              }
-            });
+          for (const clientIdBatch of chunk(clientIds, CLIENTS_PER_BATCH)) {
+            const entries = yield readEntries(clientIdBatch);
+            addEntries(
+              documentsByClientId,
+              entries.filter(entry => !changedIds.has(entry.id)),
+            );
           }
         } catch {
           status = 'failed';
@@ -100,7 +114,7 @@ const SearchIndex = types
 
       setRecord(type, record) {
         self.removeRecord(record);
-        appendRecord(self.index.documentsByClientId, type, record);
+        addEntries(self.index.documentsByClientId, [buildEntry(type, record)]);
       },
 
       removeRecord({id, clientId}) {

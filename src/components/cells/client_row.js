@@ -8,6 +8,7 @@ import {
   formatRecentDate,
   joinParts,
 } from '../../locales/formatters';
+import {findExcerpt} from '../../utils/excerpt';
 import {useStore} from '../app_context';
 import Icon from '../icon';
 import Row from '../layout/row';
@@ -18,21 +19,20 @@ import ClientSummary from './client_summary';
 import EditableRow from './editable_row';
 import {rowStyles} from './row_styles';
 
-function EntryExcerpt({clientId, entry, foldedQuery}) {
+const EntryExcerpt = observer(function EntryExcerpt({type, id, clientId}) {
   const {t} = useTranslation();
-  const {searchIndex} = useStore();
-  const [excerpt, setExcerpt] = useState(null);
+  const {searchIndex, clientSearch} = useStore();
+  const [text, setText] = useState(null);
+  const excerpt = text ? findExcerpt(text, clientSearch.foldedQuery) : null;
 
   // Reads finish in the order they start. If one fails, the row is still a match.
   useEffect(() => {
-    searchIndex
-      .readExcerpt(clientId, entry, foldedQuery)
-      .then(setExcerpt, noop);
-  }, [searchIndex, clientId, entry, foldedQuery]);
+    searchIndex.readText(type, {id, clientId}).then(setText, noop);
+  }, [searchIndex, searchIndex.index, type, id, clientId]);
 
   return (
     <Row>
-      <Badge label={t(`notes.type.${entry.type}`)} />
+      <Badge label={t(`notes.type.${type}`)} />
       {excerpt && (
         <ExcerptText
           excerpt={excerpt}
@@ -42,19 +42,18 @@ function EntryExcerpt({clientId, entry, foldedQuery}) {
       )}
     </Row>
   );
-}
+});
 
 const MatchedExcerpt = observer(function MatchedExcerpt({clientId}) {
   const {searchIndex, clientSearch} = useStore();
-  const {foldedQuery} = clientSearch;
-  const entry = searchIndex.findEntry(clientId, foldedQuery);
+  const entry = searchIndex.findEntry(clientId, clientSearch.foldedQuery);
   return (
     entry && (
       <EntryExcerpt
         key={entry.id}
+        type={entry.type}
+        id={entry.id}
         clientId={clientId}
-        entry={entry}
-        foldedQuery={foldedQuery}
       />
     )
   );
