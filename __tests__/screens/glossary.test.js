@@ -67,6 +67,14 @@ describe('the Learn tab', () => {
     expect(getFirstRow()).toHaveTextContent(/^Four Pillars/);
   });
 
+  it('shows a pair of stems with no line-break opportunity', async () => {
+    await enterText('Search terms', '干合');
+
+    await openTerm(/^Stem combination/);
+
+    expect(screen.getByTestId('sheet')).toHaveTextContent(/甲\u2060己/);
+  });
+
   it('opens a related term in the same sheet', async () => {
     await openTerm(/^Four Pillars/);
 

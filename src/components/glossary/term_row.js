@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {joinParts} from '../../locales/formatters';
+import {joinCharacterGroups} from '../../readings/line_breaks';
 import {SPACING} from '../../theme/metrics';
 import {rowStyles} from '../cells/row_styles';
 import Icon from '../icon';
@@ -25,7 +26,7 @@ export default function TermRow({entry}) {
           <TermReading entry={entry} variant="caption" />
         </Row>
         <AppText variant="footnote" color="textSecondary" numberOfLines={2}>
-          {entry.body}
+          {joinCharacterGroups(entry.body)}
         </AppText>
       </View>
       <Icon name="chevronRight" size={18} />

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {joinParts} from '../../locales/formatters';
 import {getGlossaryEntry, listRelatedEntries} from '../../locales/glossary';
+import {joinCharacterGroups} from '../../readings/line_breaks';
 import {SPACING} from '../../theme/metrics';
 import {useLanguage} from '../app_context';
 import useChangeAnnouncement from '../hooks/use_change_announcement';
@@ -46,7 +47,7 @@ export default function TermSheet({payload}) {
             </View>
             <Badge label={t(`learn.categories.${entry.category}`)} />
           </Row>
-          <AppText variant="reading">{entry.body}</AppText>
+          <AppText variant="reading">{joinCharacterGroups(entry.body)}</AppText>
           {entry.aliases.length > 0 && (
             <AppText variant="footnote" color="textSecondary">
               {t('learn.aliases', {aliases: joinParts(t, entry.aliases)})}
