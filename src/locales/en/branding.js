@@ -7,7 +7,7 @@ export default {
   preview: {
     title: 'Report header',
     hint: 'Changes are saved as you make them, and apply to every report.',
-    clientName: 'Client’s name',
+    clientName: "Client's name",
   },
   logo: {
     title: 'Logo',

@@ -1,7 +1,7 @@
 export default {
   title: 'Calculation help',
   introduction:
-    'The tables here are traditional. The strength weights, period scores and bond-year points are this app’s own, and results may differ from those of other schools.',
+    "The tables here are traditional. The strength weights, period scores and bond-year points are this app's own, and results may differ from those of other schools.",
   methodInUse: 'Method in use',
   columns: {
     year: 'Year',
@@ -20,14 +20,14 @@ export default {
     title: 'Birth time',
     summary: 'From the clock to the birthplace',
     longitude:
-      'Each degree east of {{meridian}}°E adds {{minutes}} minutes, and each degree west takes off as much. The longitude is the municipality’s, or the prefecture’s when none is chosen. The whole correction is rounded once, to the minute.',
+      "Each degree east of {{meridian}}°E adds {{minutes}} minutes, and each degree west takes off as much. The longitude is the municipality's, or the prefecture's when none is chosen. The whole correction is rounded once, to the minute.",
     unknown:
       'With no birth time, there is no hour pillar and no correction. The day is the date entered, and the year, month and luck start are found for {{time}} Japan Standard Time.',
   },
   daylightSaving: {
     title: 'Daylight saving',
     summary: 'The post-war summers',
-    rule: 'In these periods Japan’s clocks ran {{minutes}} minutes ahead. Enter the time as it was recorded; the app takes those minutes off and shows them on the board.',
+    rule: "In these periods Japan's clocks ran {{minutes}} minutes ahead. Enter the time as it was recorded; the app takes those minutes off and shows them on the board.",
     changeover:
       'The hour after midnight was skipped on the first date and repeated on the last. A birth in it is read as standard time, with a notice.',
   },
@@ -63,15 +63,15 @@ export default {
       resource: 'Generates the day master',
     },
     voidBranches:
-      'The void branches are the two that the day pillar’s ten-day cycle does not reach.',
+      "The void branches are the two that the day pillar's ten-day cycle does not reach.",
   },
   strength: {
     title: 'Strength and balance',
-    summary: 'Weights of this app’s own',
+    summary: "Weights of this app's own",
     weights:
-      'Every character carries points, the day master included. A branch divides its points among its hidden stems by their days out of {{dayCount}}. Each element’s share of the total is the element balance. An unknown hour is left out.',
+      "Every character carries points, the day master included. A branch divides its points among its hidden stems by their days out of {{dayCount}}. Each element's share of the total is the element balance. An unknown hour is left out.",
     thresholds:
-      'Strength is the share of the day master’s element plus the one that generates it, rounded to a whole percentage. {{strongPercent}}% or more is strong, and {{minPercent}}% to {{maxPercent}}% is also marked “close to balanced”.',
+      "Strength is the share of the day master's element plus the one that generates it, rounded to a whole percentage. {{strongPercent}}% or more is strong, and {{minPercent}}% to {{maxPercent}}% is also marked “close to balanced”.",
     favorable:
       'The favourable elements are Companion and Resource for a weak chart, and Output, Wealth and Officer for a strong one.',
     levels:
@@ -100,14 +100,14 @@ export default {
   },
   scores: {
     title: 'Period scores',
-    summary: 'A scale of this app’s own',
+    summary: "A scale of this app's own",
     rule: 'Days, months and years are scored alike, by setting their pillar against the chart. Each axis starts at {{baseScore}}, gains or loses the points below, and is kept between {{minScore}} and {{maxScore}}.',
     notes:
       'A star in both stem and branch counts once. The best month is the one with the highest score; a tie goes to the higher overall score, then to the earlier month.',
   },
   bondYears: {
     title: 'Bond years',
-    summary: 'Points of this app’s own',
+    summary: "Points of this app's own",
     rule: 'Each of the {{yearCount}} years starting with this one earns the points below. A year with {{minPoints}} or more is a bond year.',
     notes:
       'The spouse star is Wealth for a man and Officer for a woman. A clash earns points because it, too, sets a bond moving. Void years are marked but lose nothing.',
@@ -147,14 +147,14 @@ export default {
     unlisted:
       'A character that the dictionary lacks shows “?” until it has a count. For kana, 髙 and 𠮷, the customary count is offered. 々 takes the count of the character before it.',
     corrections:
-      'These old forms differ from KANJIDIC. Its first count disagrees with Unicode’s Unihan database, so the app counts them as follows.',
+      "These old forms differ from KANJIDIC. Its first count disagrees with Unicode's Unihan database, so the app counts them as follows.",
     correction: '{{character}}: {{strokeCount}} strokes',
   },
   schools: {
     title: 'Where schools differ',
     summary: 'When a chart disagrees with yours',
     introduction:
-      'If a chart differs from your teacher’s or a book’s, the cause is usually one of these choices.',
+      "If a chart differs from your teacher's or a book's, the cause is usually one of these choices.",
     inUse: 'In use',
     omissions:
       'Schools also judge strength in different ways. The app does not assign structures (格局), allow for climate (調候) or use symbolic stars (神殺), so bring your own judgement to a very one-sided chart.',

@@ -32,14 +32,14 @@ export default {
     empty: 'Add a few words of your own',
     included: 'Included in this report',
     placeholder: 'Thank you for coming in today…',
-    hint: 'It appears only in this client’s report. Leave it empty for no message.',
+    hint: "It appears only in this client's report. Leave it empty for no message.",
   },
   topics: {
     title: 'Edit topics',
     unedited: 'Rewrite or leave out any topic',
     summary: '{{rewrittenCount}} rewritten, {{omittedCount}} left out',
     instructions:
-      'Tap a topic to rewrite it, or untick it to leave it out. Only this client’s report changes.',
+      "Tap a topic to rewrite it, or untick it to leave it out. Only this client's report changes.",
     include: 'Include {{title}}',
     rewritten: 'Rewritten',
     omitted: 'Left out',
