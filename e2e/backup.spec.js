@@ -39,7 +39,7 @@ test('two deleted records return from a real zip with their notes', async ({
   await openBackup(app);
   await chooseBackupFile(app, zipPath);
   await confirmRestore(app);
-  await app.pressButton('backup.restored.showClients');
+  await app.pressButton('backup.showClients');
   await expect(page.getByTestId('client-row')).toHaveCount(2);
   await app.load({billing: 'pro'});
 

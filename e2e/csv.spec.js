@@ -1,8 +1,9 @@
 import {readFile} from 'node:fs/promises';
 import Encoding from 'encoding-japanese';
 import {SAMPLE_SHEET} from '../dev/samples/client_sheet';
-import {getSettingsRow, openCsvImport, pickCsvFile} from './support/csv';
+import {openCsvImport, pickCsvFile} from './support/csv';
 import {expect, test} from './support/fixtures';
+import {pressRow} from './support/rows';
 
 test('a CP932 list imports, and its export holds only duplicates', async ({
   app,
@@ -20,13 +21,13 @@ test('a CP932 list imports, and its export holds only duplicates', async ({
   );
   await app.pickOption('csv.prefecture.label', '13');
   await page.getByRole('button', {name: 'Add 5 clients'}).click();
-  await app.pressButton('csv.result.showClients');
+  await app.pressButton('backup.showClients');
 
   await app.load({billing: 'pro'});
   await expect(app.getClientRow('髙木 早苗')).toBeVisible();
   await app.selectTab('settings.title');
   const download = page.waitForEvent('download');
-  await getSettingsRow(app, 'csv.export.title').click();
+  await pressRow(app, 'csv.export.title');
   const exportedBytes = await readFile(await (await download).path());
   await openCsvImport(app);
   await pickCsvFile(app, exportedBytes);

@@ -4,11 +4,11 @@ import {expect, test} from './support/fixtures';
 import {
   fillBranding,
   openReportBuilder,
-  pressRow,
   toggleSections,
 } from './support/report_builder';
+import {pressRow} from './support/rows';
 
-const UNTICKED_SECTIONS = [
+const UNCHECKED_SECTIONS = [
   'balance',
   'topics',
   'luck',
@@ -39,7 +39,7 @@ test('exports an A4 PDF with the header and only the chosen sections', async ({
   await pressRow(app, 'branding.title');
   await fillBranding(app, 'Moon & Pine');
   await app.pressButton('common.back');
-  await toggleSections(app, [...UNTICKED_SECTIONS, 'notes']);
+  await toggleSections(app, [...UNCHECKED_SECTIONS, 'notes']);
 
   const download = page.waitForEvent('download');
   await app.pressButton('reportBuilder.export.pdf');
@@ -53,7 +53,7 @@ test('exports an A4 PDF with the header and only the chosen sections', async ({
   expect(text).toContain('Moon & Pine');
   expect(text).toContain('Chart');
   expect(text).toContain('Thinking of <b>moving</b> house.');
-  for (const section of [...UNTICKED_SECTIONS, 'compatibility']) {
+  for (const section of [...UNCHECKED_SECTIONS, 'compatibility']) {
     expect(text).not.toContain(app.t(`report.sections.${section}`));
   }
 });
@@ -61,7 +61,7 @@ test('exports an A4 PDF with the header and only the chosen sections', async ({
 test('previews the pages of the report', async ({app, page}) => {
   await app.launch({billing: 'pro', clientCount: 2});
   await openReportBuilder(app);
-  await toggleSections(app, UNTICKED_SECTIONS);
+  await toggleSections(app, UNCHECKED_SECTIONS);
 
   await app.pressButton('reportBuilder.preview.title');
 

@@ -59,13 +59,13 @@ it('shows no error when the picker is cancelled', async () => {
   expect(screen.queryByRole('alert')).toBeNull();
 });
 
-it('says why a GIF is refused', async () => {
+it('says why a GIF is rejected', async () => {
   await launchAndPickLogo('R0lGODlhAQABAAAAACw=');
 
   expect(screen.getByRole('alert')).toHaveTextContent(/Choose a PNG or JPEG/);
 });
 
-it('says when the logo file has gone', async () => {
+it('says when the logo file is missing', async () => {
   const services = await launchAndPickLogo(PNG_BASE64);
   services.fileSystem.files.clear();
 

@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {AccessibilityInfo} from 'react-native';
 import {SAMPLE_SHEET, buildSampleSheet} from '../../dev/samples/client_sheet';
 import {launchApp, pickOption, pressButton} from '../support/app';
 import {buildClient} from '../support/builders';
@@ -106,6 +107,28 @@ it('says how many clients were added before a write failed', async () => {
   await pressButton('Add 300 clients');
 
   expect(screen.getByText(/after 250 clients were added/)).toBeOnTheScreen();
+});
+
+it('cannot be left during an import', async () => {
+  const {storage} = await previewSheet(SAMPLE_SHEET);
+  jest.spyOn(storage, 'setMany').mockReturnValue(new Promise(() => {}));
+  await pressButton('Add 4 clients');
+
+  await pressButton('Back');
+
+  expect(
+    screen.getByRole('progressbar', {name: 'Adding clients'}),
+  ).toBeOnTheScreen();
+});
+
+it('announces a completed import to screen readers', async () => {
+  await previewSheet(SAMPLE_SHEET);
+
+  await pressButton('Add 4 clients');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    '4 clients added',
+  );
 });
 
 it('shows imported clients in the list', async () => {

@@ -14,7 +14,7 @@ it.each([
   expect(screen.getByText(expected)).toBeOnTheScreen();
 });
 
-it('marks the right choice and the chosen one after a wrong answer', async () => {
+it('marks the correct and the selected choice after an incorrect answer', async () => {
   await launchApp();
   await openTenGodDrill();
 

@@ -57,16 +57,19 @@ it('shows the hidden-stem table of the selected method', () => {
   expect(screen.getByLabelText(/午.*己 1–19.*丁 20 on/)).toBeOnTheScreen();
 });
 
-it('has text for every method value and every scoring condition', () => {
-  const methodKeys = Object.entries(CALCULATION_METHOD_OPTIONS).flatMap(
+it('has text for every method value', () => {
+  const keys = Object.entries(CALCULATION_METHOD_OPTIONS).flatMap(
     ([setting, values]) =>
       values.map(value => `method.settings.${setting}.${value}.description`),
   );
-  const conditionKeys = [BOND_POINTS, ...Object.values(SCORE_RULES)]
+
+  expect(keys.filter(key => !i18n.exists(key))).toEqual([]);
+});
+
+it('has text for every scoring condition', () => {
+  const keys = [BOND_POINTS, ...Object.values(SCORE_RULES)]
     .flatMap(Object.keys)
     .map(condition => `help.conditions.${condition}`);
 
-  expect(
-    [...methodKeys, ...conditionKeys].filter(key => !i18n.exists(key)),
-  ).toEqual([]);
+  expect(keys.filter(key => !i18n.exists(key))).toEqual([]);
 });

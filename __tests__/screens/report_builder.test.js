@@ -28,7 +28,7 @@ it.each([
   expect(screen.getByRole('button', {name: 'Preview'})).toBeDisabled();
 });
 
-it('unticks Notes for the next visit', async () => {
+it('unchecks Notes for the next visit', async () => {
   await openReportBuilder({records: {note: [buildNote()]}});
   await pressControl('checkbox', 'Notes');
   expect(getCheckbox('Notes')).toBeChecked();
@@ -64,7 +64,7 @@ it('leads to the Name tab when a stroke count is unknown', async () => {
   expect(screen.getByRole('tab', {name: 'Name'})).toBeSelected();
 });
 
-it('cannot export with no section ticked', async () => {
+it('cannot export with no section checked', async () => {
   await openReportBuilder();
 
   screen

@@ -66,7 +66,7 @@ it('refuses a blank reading', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent('Fill in this field');
 });
 
-it('leaves out an unticked topic', async () => {
+it('omits an unchecked topic', async () => {
   const services = await openReportBuilder();
   expect(await exportText(services)).toContain('Basic character');
 

@@ -4,25 +4,8 @@ import {
   exportBackup,
   openBackup,
 } from '../support/backup';
+import {pauseService} from '../support/service_faults';
 import {test} from './fixtures';
-
-/** Holds the next call of a service's method until the returned function is called. */
-async function pauseService(page, serviceName, methodName) {
-  await page.evaluate(
-    names => {
-      const service = window.previewServices[names.serviceName];
-      service[names.methodName] = async (...args) => {
-        delete service[names.methodName];
-        await new Promise(resolve => {
-          window.resumeService = resolve;
-        });
-        return service[names.methodName](...args);
-      };
-    },
-    {serviceName, methodName},
-  );
-  return () => page.evaluate(() => window.resumeService());
-}
 
 test('backup locked', async ({app, captureScreen}) => {
   await app.launch();

@@ -1,6 +1,8 @@
 import {SAMPLE_SHEET, buildSampleSheet} from '../../dev/samples/client_sheet';
-import {formatCount} from '../../src/screens/data/csv/import_text';
-import {getSettingsRow, openCsvImport, pickCsvFile} from '../support/csv';
+import {formatCount} from '../../src/screens/data/count_text';
+import {openCsvImport, pickCsvFile} from '../support/csv';
+import {getRow, pressRow} from '../support/rows';
+import {pauseService, setDiskFull} from '../support/service_faults';
 import {test} from './fixtures';
 
 function openRowGroup(app, rowGroup) {
@@ -76,13 +78,14 @@ test('csv progress', async ({app, page, captureScreen}) => {
 test('csv settings', async ({app, page, captureScreen}) => {
   await app.launch({clientCount: 1});
   await app.selectTab('settings.title');
-  await getSettingsRow(app, 'csv.title').scrollIntoViewIfNeeded();
+  await getRow(app, 'csv.title').scrollIntoViewIfNeeded();
   await captureScreen('csv_locked');
-  await getSettingsRow(app, 'csv.export.title').click();
+  await pressRow(app, 'csv.export.title');
   await app.pressButton('subscription.paywall.subscribe');
-  await page.evaluate(() => {
-    window.previewServices.fileSystem.isFull = true;
-  });
-  await getSettingsRow(app, 'csv.export.title').click();
+  const resumeExport = await pauseService(page, 'fileSystem', 'writeText');
+  await pressRow(app, 'csv.export.title');
+  await captureScreen('csv_exporting');
+  await setDiskFull(page, true);
+  await resumeExport();
   await captureScreen('csv_export_failed');
 });

@@ -1,3 +1,4 @@
+import {pressRow} from '../support/rows';
 import {test} from './fixtures';
 
 const PROMPT_KEYS = {
@@ -13,12 +14,6 @@ const PROMPT_KEYS = {
 async function openLearnTab(app) {
   await app.launch();
   await app.selectTab('learn.title');
-}
-
-function pressDrillCard(app) {
-  return app.page
-    .getByRole('button', {name: new RegExp(`^${app.t('drill.title')}`)})
-    .click();
 }
 
 function pressFirstChoice(app) {
@@ -39,7 +34,7 @@ async function answerUntilPrompt(app, promptKey) {
 for (const [kind, promptKey] of Object.entries(PROMPT_KEYS)) {
   test(`drill question: ${kind}`, async ({app, captureScreen}) => {
     await openLearnTab(app);
-    await pressDrillCard(app);
+    await pressRow(app, 'drill.title');
     await answerUntilPrompt(app, promptKey);
     await captureScreen(`drill_${kind}`);
     await pressFirstChoice(app);
@@ -49,7 +44,7 @@ for (const [kind, promptKey] of Object.entries(PROMPT_KEYS)) {
 
 test('drill feedback', async ({app, page, captureScreen}) => {
   await openLearnTab(app);
-  await pressDrillCard(app);
+  await pressRow(app, 'drill.title');
   await app.getControl('radio', 'drill.topics.tenGods').click();
   await pressFirstChoice(app);
   for (const result of ['correct', 'incorrect']) {
@@ -63,6 +58,6 @@ test('drill feedback', async ({app, page, captureScreen}) => {
   await app.pressButton('common.back');
   await captureScreen('drill_card');
   await app.setStorageFault('unreadable');
-  await pressDrillCard(app);
+  await pressRow(app, 'drill.title');
   await captureScreen('drill_load_failed');
 });

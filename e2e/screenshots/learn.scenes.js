@@ -1,7 +1,11 @@
+import {pressRow} from '../support/rows';
 import {test} from './fixtures';
 
 const HELP_CARDS = [
+  'daylightSaving',
   'hiddenStems',
+  'tenGods',
+  'lifeStages',
   'relations',
   'scores',
   'nameStrokes',
@@ -17,6 +21,10 @@ test('glossary', async ({app, page, captureScreen}) => {
   await captureScreen('learn_search');
   await page.getByRole('button', {name: app.t('terms.character.甲')}).click();
   await captureScreen('learn_term');
+  await app.pressButton('common.close');
+  await searchField.fill('干合');
+  await pressRow(app, 'terms.relation.stemCombination');
+  await captureScreen('learn_term_pairs');
   await app.pressButton('common.close');
   await searchField.fill('tarot');
   await captureScreen('learn_no_matches');

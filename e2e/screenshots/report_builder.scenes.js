@@ -2,16 +2,11 @@ import {CLIENT} from '../support/clients';
 import {
   fillBranding,
   openReportBuilder,
-  pressRow,
   toggleSections,
 } from '../support/report_builder';
+import {pressRow} from '../support/rows';
+import {setDiskFull} from '../support/service_faults';
 import {test} from './fixtures';
-
-function setDiskFull(page, isFull) {
-  return page.evaluate(value => {
-    window.previewServices.fileSystem.isFull = value;
-  }, isFull);
-}
 
 test('report builder', async ({app, page, captureScreen}) => {
   await app.launch({clientCount: 2, billing: 'pro'});
@@ -24,7 +19,14 @@ test('report builder', async ({app, page, captureScreen}) => {
   await app.pressButton('common.back');
   await pressRow(app, 'reportBuilder.message.title');
   await captureScreen('report_message');
-  await app.pressButton('common.cancel');
+  await app
+    .getControl('textbox', 'reportBuilder.message.title')
+    .fill('本日はお越しいただき、ありがとうございました。'.repeat(8));
+  await app.setStorageFault('full');
+  await app.pressButton('common.save');
+  await captureScreen('report_message_failed');
+  await app.setStorageFault(null);
+  await app.pressButton('common.retry');
   await toggleSections(app, ['topics', 'monthly', 'marriage', 'name']);
   await app.pressButton('reportBuilder.preview.title');
   await page.getByTestId('pdf-page').first().waitFor();
@@ -55,6 +57,11 @@ test('edited topics', async ({app, page, captureScreen}) => {
   await captureScreen('report_topics_review');
   await pressRow(app, 'topics.character.title');
   await captureScreen('report_topic_editor');
+  await app
+    .getControl('textbox', 'reportBuilder.topicEditor.headline')
+    .fill('');
+  await app.pressButton('common.save');
+  await captureScreen('report_topic_editor_invalid');
 });
 
 test('report failures and long text', async ({app, page, captureScreen}) => {
@@ -92,6 +99,9 @@ test('report failures and long text', async ({app, page, captureScreen}) => {
   await page.evaluate(() => window.previewServices.fileSystem.files.clear());
   await app.pressButton('reportBuilder.preview.title');
   await captureScreen('report_preview_failed');
+  await app.pressButton('reportBuilder.openBranding');
+  await captureScreen('branding_logo_unreadable');
+  await app.pressButton('common.back');
   await app.pressButton('common.back');
   await toggleSections(app, [
     'chart',

@@ -1,6 +1,8 @@
+import {pressRow} from './rows';
+
 export async function openBackup(app) {
   await app.selectTab('settings.title');
-  await app.page.getByRole('button', {name: app.t('backup.title')}).click();
+  await pressRow(app, 'backup.title');
 }
 
 /** Resolves to the path of the downloaded zip. */

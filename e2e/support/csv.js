@@ -1,10 +1,8 @@
-export function getSettingsRow(app, key) {
-  return app.page.getByRole('button', {name: new RegExp(`^${app.t(key)}`)});
-}
+import {pressRow} from './rows';
 
 export async function openCsvImport(app) {
   await app.selectTab('settings.title');
-  await getSettingsRow(app, 'csv.title').click();
+  await pressRow(app, 'csv.title');
 }
 
 /** Presses the button with the text of `buttonKey`, and picks a file `name` that holds `content`. */

@@ -1,12 +1,5 @@
 const LOGO_PATH = 'android/app/src/main/res/mipmap-xxxhdpi/ic_launcher.png';
 
-/** Presses the row whose text starts with that of `key`. */
-export function pressRow(app, key) {
-  return app.page
-    .getByRole('button', {name: new RegExp(`^${app.t(key)}`)})
-    .click();
-}
-
 export async function openReportBuilder(app, clientName = '沢田') {
   await app.openClient(clientName);
   await app.selectMenuItem('reportBuilder.title');

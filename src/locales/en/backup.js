@@ -5,6 +5,7 @@ export default {
   neverBackedUp: 'Never backed up',
   pleaseWait: 'Please wait until this has finished',
   unchanged: 'Your records are unchanged.',
+  showClients: 'Show clients',
   states: {
     never: 'Records are kept only on this phone.',
     changed: 'There have been changes since then.',
@@ -75,9 +76,8 @@ export default {
   },
   restored: {
     title: 'Backup restored',
-    message_one: 'This phone now has {{count}} client.',
-    message_other: 'This phone now has {{count}} clients.',
-    showClients: 'Show clients',
+    message_one: 'This phone now has {{number}} client.',
+    message_other: 'This phone now has {{number}} clients.',
   },
   location: '{{type}} #{{number}}',
   recordTypes: {

@@ -40,7 +40,6 @@ export default {
     chooseAnother: 'Choose another file',
     change: 'Change',
     unnamed: 'CSV file',
-    unchanged: 'Your records are unchanged.',
     hints: {
       required: {
         title: 'Columns you need',
@@ -191,6 +190,5 @@ export default {
     title_one: '{{number}} client added',
     title_other: '{{number}} clients added',
     message: 'Their charts are ready in your client list.',
-    showClients: 'Show clients',
   },
 };

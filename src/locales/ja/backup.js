@@ -5,6 +5,7 @@ export default {
   neverBackedUp: 'バックアップ未作成',
   pleaseWait: '処理が終わるまでお待ちください',
   unchanged: 'この端末の記録は変更していません。',
+  showClients: '顧客一覧を見る',
   states: {
     never: '記録はこの端末だけに保存されます。',
     changed: 'その後に変更した記録があります。',
@@ -74,8 +75,7 @@ export default {
   },
   restored: {
     title: '復元しました',
-    message: 'この端末の顧客は{{count}}人になりました。',
-    showClients: '顧客一覧を見る',
+    message: 'この端末の顧客は{{number}}人になりました。',
   },
   location: '{{type}}の{{number}}件目',
   recordTypes: {

@@ -39,7 +39,6 @@ export default {
     chooseAnother: '別のファイルを選ぶ',
     change: '変更',
     unnamed: 'CSVファイル',
-    unchanged: '記録は変更していません。',
     hints: {
       required: {
         title: '必要な列',
@@ -178,6 +177,5 @@ export default {
   result: {
     title: '{{number}}名を追加しました',
     message: '顧客一覧から、すぐに命式を開けます。',
-    showClients: '顧客一覧を見る',
   },
 };

@@ -1,26 +1,24 @@
-import {usePreventRemove} from '@react-navigation/native';
 import {observer} from 'mobx-react';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useServices, useStore} from '../../components/app_context';
-import Button from '../../components/controls/button';
-import useChangeAnnouncement from '../../components/hooks/use_change_announcement';
+import {useStore} from '../../components/app_context';
 import ScrollPage from '../../components/layout/scroll_page';
 import EmptyState from '../../components/status/empty_state';
 import ProgressBar from '../../components/status/progress_bar';
 import PaidFeature from '../../components/subscription/paid_feature';
 import BackupExportCard from './backup_export_card';
 import {describeFailure} from './backup_text';
+import CompletionPage from './completion_page';
+import {formatCount} from './count_text';
 import RestoreCard from './restore_card';
 import RestoreReview from './restore_review';
+import useNavigationLock from './use_navigation_lock';
 
-export default observer(function Backup({navigation}) {
+export default observer(function Backup() {
   const {t} = useTranslation();
-  const {toast} = useServices();
   const {backup, clients} = useStore();
   const {restore} = backup;
   const [restoreResult, setRestoreResult] = useState(null);
-  const isRestored = restoreResult?.status === 'completed';
   const errorMessage =
     restoreResult?.status === 'failed'
       ? describeFailure(t, restoreResult)
@@ -29,9 +27,8 @@ export default observer(function Backup({navigation}) {
     backup.progress !== null ||
     ['validating', 'restoring'].includes(restore.status);
 
-  usePreventRemove(isWorking, () => toast.showMessage(t('backup.pleaseWait')));
+  useNavigationLock(isWorking);
   useEffect(() => () => restore.discardCandidate(), [restore]);
-  useChangeAnnouncement(isRestored ? t('backup.restored.title') : errorMessage);
 
   async function runRestoreStep(runStep) {
     setRestoreResult(null);
@@ -40,7 +37,7 @@ export default observer(function Backup({navigation}) {
 
   if (restore.status === 'restoring') {
     return (
-      <ScrollPage key="restoring">
+      <ScrollPage>
         <EmptyState
           icon="import"
           title={t('backup.restoring.title')}
@@ -65,23 +62,16 @@ export default observer(function Backup({navigation}) {
       </PaidFeature>
     );
   }
-  if (isRestored) {
+  if (restoreResult?.status === 'completed') {
     return (
-      <ScrollPage key="restored">
-        <EmptyState
-          icon="checkCircle"
-          title={t('backup.restored.title')}
-          message={t('backup.restored.message', {count: clients.count})}>
-          <Button
-            label={t('backup.restored.showClients')}
-            onPress={() => navigation.popTo('Tabs', {screen: 'Clients'})}
-          />
-        </EmptyState>
-      </ScrollPage>
+      <CompletionPage
+        title={t('backup.restored.title')}
+        message={formatCount(t, 'backup.restored.message', clients.count)}
+      />
     );
   }
   return (
-    <ScrollPage key="overview">
+    <ScrollPage>
       <PaidFeature feature="backup" isInline>
         <BackupExportCard />
       </PaidFeature>

@@ -1,22 +1,16 @@
-import {usePreventRemove} from '@react-navigation/native';
 import {observer} from 'mobx-react';
 import {useEffect} from 'react';
-import {useTranslation} from 'react-i18next';
-import {useServices, useStore} from '../../components/app_context';
+import {useStore} from '../../components/app_context';
 import PaidFeature from '../../components/subscription/paid_feature';
 import FileStep from './csv/file_step';
 import PreviewStep from './csv/preview_step';
 import ResultStep from './csv/result_step';
 import RowList from './csv/row_list';
+import useNavigationLock from './use_navigation_lock';
 
 const CurrentStep = observer(function CurrentStep({importer}) {
-  const {t} = useTranslation();
-  const {toast} = useServices();
-
   useEffect(() => () => importer.resetImport(), [importer]);
-  usePreventRemove(importer.activity === 'writing', () =>
-    toast.showMessage(t('csv.activities.writing')),
-  );
+  useNavigationLock(importer.activity === 'writing');
 
   if (importer.outcome === 'completed') {
     return <ResultStep importer={importer} />;

@@ -5,7 +5,6 @@ import {View} from 'react-native';
 import {useStore} from '../../components/app_context';
 import FeatureRow from '../../components/cells/feature_row';
 import Button from '../../components/controls/button';
-import useChangeAnnouncement from '../../components/hooks/use_change_announcement';
 import useExportDestination from '../../components/hooks/use_export_destination';
 import Card from '../../components/layout/card';
 import Banner from '../../components/status/banner';
@@ -62,7 +61,6 @@ export default observer(function BackupExportCard() {
   const chooseDestination = useExportDestination();
   const [result, setResult] = useState(null);
   const notice = result && describeResult(t, result);
-  useChangeAnnouncement(notice?.message);
 
   async function exportBackup() {
     const destination = await chooseDestination(t('backup.export.destination'));

@@ -2,17 +2,16 @@ import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react';
 import {useTranslation} from 'react-i18next';
 import {useStore} from '../../components/app_context';
-import LinkRow from '../../components/cells/link_row';
 import {CardList} from '../../components/layout/card';
 import Section from '../../components/layout/section';
 import Banner from '../../components/status/banner';
 import {describeLastBackup, describeReminder} from '../data/backup_text';
+import PaidLinkRow from './paid_link_row';
 
 export default observer(function BackupSection() {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {backup, settings, subscription} = useStore();
-  const isLocked = !subscription.canUse('backup');
+  const {backup, settings} = useStore();
   const openBackup = () => navigation.navigate('Backup');
   return (
     <Section title={t('backup.sectionTitle')}>
@@ -24,17 +23,13 @@ export default observer(function BackupSection() {
         />
       )}
       <CardList>
-        <LinkRow
+        <PaidLinkRow
+          feature="backup"
           icon="archive"
           label={t('backup.title')}
           description={describeLastBackup(t, settings.lastBackupAt)}
-          aria-label={
-            isLocked
-              ? t('subscription.lockedTab', {name: t('backup.title')})
-              : undefined
-          }
-          trailingIcon={isLocked ? 'lock' : 'chevronRight'}
           onPress={openBackup}
+          onLockedPress={openBackup}
         />
       </CardList>
     </Section>

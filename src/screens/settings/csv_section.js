@@ -4,18 +4,18 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useStore} from '../../components/app_context';
-import LinkRow from '../../components/cells/link_row';
 import {rowStyles} from '../../components/cells/row_styles';
 import useExportDestination from '../../components/hooks/use_export_destination';
 import {CardList} from '../../components/layout/card';
 import Section from '../../components/layout/section';
 import Banner from '../../components/status/banner';
 import ProgressBar from '../../components/status/progress_bar';
+import PaidLinkRow from './paid_link_row';
 
 export default observer(function CsvSection() {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {clients, csvTransfer, subscription} = useStore();
+  const {clients, csvTransfer} = useStore();
   const chooseDestination = useExportDestination();
   const [hasExportFailed, setHasExportFailed] = useState(false);
   const isExporting = csvTransfer.exportProgress !== null;
@@ -30,25 +30,14 @@ export default observer(function CsvSection() {
     }
   }
 
-  /** Returns the props that make a row lead to the Paywall while `feature` is locked. */
-  function getLockedProps(feature, name, nextRoute) {
-    return subscription.canUse(feature)
-      ? {}
-      : {
-          'aria-label': t('subscription.lockedTab', {name}),
-          trailingIcon: 'lock',
-          disabled: false,
-          onPress: () => navigation.navigate('Paywall', {feature, nextRoute}),
-        };
-  }
-
   return (
     <Section title={t('csv.section')}>
       {hasExportFailed && (
         <Banner tone="error" message={t('csv.export.failed')} />
       )}
       <CardList>
-        <LinkRow
+        <PaidLinkRow
+          feature="csvExport"
           icon="export"
           label={t('csv.export.title')}
           description={
@@ -59,7 +48,9 @@ export default observer(function CsvSection() {
           trailingIcon={null}
           disabled={isExporting || clients.count === 0}
           onPress={exportClients}
-          {...getLockedProps('csvExport', t('csv.export.title'))}
+          onLockedPress={() =>
+            navigation.navigate('Paywall', {feature: 'csvExport'})
+          }
         />
         {isExporting && (
           <View style={rowStyles.stack}>
@@ -69,12 +60,18 @@ export default observer(function CsvSection() {
             />
           </View>
         )}
-        <LinkRow
+        <PaidLinkRow
+          feature="csvImport"
           icon="import"
           label={t('csv.title')}
           description={t('csv.description')}
           onPress={() => navigation.navigate('CsvImport')}
-          {...getLockedProps('csvImport', t('csv.title'), {name: 'CsvImport'})}
+          onLockedPress={() =>
+            navigation.navigate('Paywall', {
+              feature: 'csvImport',
+              nextRoute: {name: 'CsvImport'},
+            })
+          }
         />
       </CardList>
     </Section>

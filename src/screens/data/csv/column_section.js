@@ -6,7 +6,7 @@ import Section from '../../../components/layout/section';
 import AppText from '../../../components/text/app_text';
 import {IMPORT_FIELDS} from '../../../documents/csv/columns';
 import {SPACING} from '../../../theme/metrics';
-import {shortenCell} from './import_text';
+import {shortenCell} from './cell_text';
 
 /** Shows what each of `columns` is imported as. `onChange` receives its index and its new field. */
 export default function ColumnSection({columns, onChange}) {

@@ -1,56 +1,70 @@
 import {observer} from 'mobx-react';
 import {useTranslation} from 'react-i18next';
 import FeatureRow from '../../../components/cells/feature_row';
+import useChangeAnnouncement from '../../../components/hooks/use_change_announcement';
 import {CardList} from '../../../components/layout/card';
 import ScrollPage from '../../../components/layout/scroll_page';
 import EmptyState from '../../../components/status/empty_state';
 import {MAX_FILE_MEGABYTES, MAX_ROW_COUNT} from '../../../documents/csv/table';
+import {formatInteger} from '../count_text';
 import StepFooter from './step_footer';
 
 const LIMITS = {
   megabytes: MAX_FILE_MEGABYTES,
-  rowCount: MAX_ROW_COUNT.toLocaleString('en'),
+  rowCount: formatInteger(MAX_ROW_COUNT),
 };
 const HINT_ICONS = {required: 'checkCircle', optional: 'add', file: 'document'};
+
+function FileRequirements() {
+  const {t} = useTranslation();
+  return (
+    <ScrollPage>
+      <EmptyState
+        icon="table"
+        title={t('csv.file.title')}
+        message={t('csv.file.message')}
+      />
+      <CardList>
+        {Object.entries(HINT_ICONS).map(([hint, icon]) => (
+          <FeatureRow
+            key={hint}
+            icon={icon}
+            title={t(`csv.file.hints.${hint}.title`)}
+            description={t(`csv.file.hints.${hint}.description`, LIMITS)}
+          />
+        ))}
+      </CardList>
+    </ScrollPage>
+  );
+}
+
+function FileError({error: {code, rowNumber}}) {
+  const {t} = useTranslation();
+  const advice = t(`csv.fileErrors.${code}.message`, {...LIMITS, rowNumber});
+  return (
+    <ScrollPage>
+      <EmptyState
+        icon="warning"
+        title={t(`csv.fileErrors.${code}.title`)}
+        message={`${advice}\n${t('backup.unchanged')}`}
+      />
+    </ScrollPage>
+  );
+}
 
 /** Says what a file needs, or why the picked one was refused. */
 export default observer(function FileStep({importer}) {
   const {t} = useTranslation();
   const {fileError} = importer;
+  useChangeAnnouncement(
+    fileError && t(`csv.fileErrors.${fileError.code}.title`),
+  );
   return (
     <>
-      {fileError ? (
-        <ScrollPage key="error" role="alert" aria-live="polite">
-          <EmptyState
-            icon="warning"
-            title={t(`csv.fileErrors.${fileError.code}.title`)}
-            message={`${t(`csv.fileErrors.${fileError.code}.message`, {
-              ...LIMITS,
-              rowNumber: fileError.rowNumber,
-            })}\n${t('csv.file.unchanged')}`}
-          />
-        </ScrollPage>
-      ) : (
-        <ScrollPage>
-          <EmptyState
-            icon="table"
-            title={t('csv.file.title')}
-            message={t('csv.file.message')}
-          />
-          <CardList>
-            {Object.entries(HINT_ICONS).map(([hint, icon]) => (
-              <FeatureRow
-                key={hint}
-                icon={icon}
-                title={t(`csv.file.hints.${hint}.title`)}
-                description={t(`csv.file.hints.${hint}.description`, LIMITS)}
-              />
-            ))}
-          </CardList>
-        </ScrollPage>
-      )}
+      {fileError ? <FileError error={fileError} /> : <FileRequirements />}
       <StepFooter
         importer={importer}
+        icon="import"
         label={fileError ? t('csv.file.chooseAnother') : t('csv.file.choose')}
         onPress={() => importer.pickFile()}
       />

@@ -4,7 +4,7 @@ import {CardList} from '../../../components/layout/card';
 import Section from '../../../components/layout/section';
 import {formatPlaceName} from '../../../locales/formatters';
 import {listPrefectures} from '../../../utils/places';
-import {formatCount} from './import_text';
+import {formatCount} from '../count_text';
 
 /** Chooses the prefecture of the `rowCount` rows that name none. */
 export default function PrefectureSection({rowCount, onChange}) {

@@ -9,7 +9,7 @@ import {
   formatPlaceName,
   joinParts,
 } from '../../../locales/formatters';
-import {shortenCell} from './import_text';
+import {shortenCell} from './cell_text';
 
 function CellError({error: {field, messageKey, value, maxLength}}) {
   const {t} = useTranslation();

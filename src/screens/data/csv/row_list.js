@@ -7,7 +7,7 @@ import ListPage from '../../../components/layout/list_page';
 import AppText from '../../../components/text/app_text';
 import {joinParts} from '../../../locales/formatters';
 import {SPACING} from '../../../theme/metrics';
-import {formatCount} from './import_text';
+import {formatCount} from '../count_text';
 import PreviewRow from './preview_row';
 
 /** Lists the rows of `rowGroup`, a key of the preview of `importer`. */

@@ -7,7 +7,7 @@ import Icon from '../../../components/icon';
 import {CardList} from '../../../components/layout/card';
 import Banner from '../../../components/status/banner';
 import AppText from '../../../components/text/app_text';
-import {formatCount} from './import_text';
+import {formatCount, formatInteger} from '../count_text';
 
 const GROUP_ICONS = {
   new: {name: 'checkCircle', color: 'accent'},
@@ -34,7 +34,7 @@ function GroupRow({rowGroup, rowCount, onPress}) {
         </AppText>
       </View>
       <AppText variant="title" color={color} isCompact>
-        {rowCount.toLocaleString('en')}
+        {formatInteger(rowCount)}
       </AppText>
       <Icon name="chevronRight" size={18} />
     </Touchable>

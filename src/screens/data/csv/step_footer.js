@@ -2,10 +2,9 @@ import {observer} from 'mobx-react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Button from '../../../components/controls/button';
-import usePagePadding from '../../../components/layout/use_page_padding';
+import PageFooter from '../../../components/layout/page_footer';
 import ProgressBar from '../../../components/status/progress_bar';
-import {createThemedStyles} from '../../../components/themed_styles';
-import {BUTTON_HEIGHT, SPACING} from '../../../theme/metrics';
+import {BUTTON_HEIGHT} from '../../../theme/metrics';
 
 /** The main button of a step, below `children`. While `importer` works, progress replaces it. */
 export default observer(function StepFooter({
@@ -14,10 +13,8 @@ export default observer(function StepFooter({
   ...buttonProps
 }) {
   const {t} = useTranslation();
-  const styles = useStyles();
-  const pagePadding = usePagePadding();
   return (
-    <View style={[styles.footer, pagePadding]}>
+    <PageFooter>
       {children}
       {importer.activity ? (
         <View style={styles.progress}>
@@ -29,17 +26,10 @@ export default observer(function StepFooter({
       ) : (
         <Button {...buttonProps} />
       )}
-    </View>
+    </PageFooter>
   );
 });
 
-const useStyles = createThemedStyles(colors => ({
-  footer: {
-    gap: SPACING.sm,
-    paddingTop: SPACING.md,
-    borderTopWidth: StyleSheet.hairlineWidth,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
+const styles = StyleSheet.create({
   progress: {minHeight: BUTTON_HEIGHT, justifyContent: 'center'},
-}));
+});

@@ -1,10 +1,5 @@
 const MAX_SHOWN_LENGTH = 40;
 
-/** Translates the plural `key`, whose text shows `count` as `{{number}}`, with digit grouping. */
-export function formatCount(t, key, count) {
-  return t(key, {count, number: count.toLocaleString('en')});
-}
-
 /** Returns the start of `cell` on one line. */
 export function shortenCell(cell) {
   const characters = Array.from(cell.replace(/\s+/g, ' '));

@@ -1,0 +1,33 @@
+import {useNavigation} from '@react-navigation/native';
+import {useEffect} from 'react';
+import {useTranslation} from 'react-i18next';
+import {AccessibilityInfo} from 'react-native';
+import Button from '../../components/controls/button';
+import PageFooter from '../../components/layout/page_footer';
+import ScrollPage from '../../components/layout/scroll_page';
+import EmptyState from '../../components/status/empty_state';
+
+/** Ends a restore or an import, and leads to the client list. `children` give the details. */
+export default function CompletionPage({title, message, children}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
+
+  return (
+    <>
+      <ScrollPage>
+        <EmptyState icon="checkCircle" title={title} message={message} />
+        {children}
+      </ScrollPage>
+      <PageFooter>
+        <Button
+          label={t('backup.showClients')}
+          onPress={() => navigation.popTo('Tabs', {screen: 'Clients'})}
+        />
+      </PageFooter>
+    </>
+  );
+}
