@@ -11,6 +11,10 @@ test('chart board', async ({app, page, captureScreen}) => {
   await app.openClient('沢田');
   await captureScreen('board');
   await page
+    .getByText(app.t('method.settings.luckRounding.label'))
+    .scrollIntoViewIfNeeded();
+  await captureScreen('board_facts');
+  await page
     .getByRole('button', {name: `${app.t('terms.pillar.day')} 壬申`})
     .click();
   await captureScreen('board_expanded');

@@ -18,6 +18,8 @@ export const test = baseTest.extend({
       await page.waitForTimeout(TRANSITION_TIME_MS);
       for (const viewportName of viewportNames) {
         await page.setViewportSize(VIEWPORTS[viewportName]);
+        // Chromium drops a colour scheme's change event if the resize is still rendering.
+        await page.waitForTimeout(SETTLE_TIME_MS);
         for (const colorScheme of ['dark', 'light']) {
           await page.emulateMedia({colorScheme});
           await page.waitForTimeout(SETTLE_TIME_MS);

@@ -13,6 +13,13 @@ test('notes', async ({app, page, captureScreen}) => {
   await app.getControl('searchbox', 'notes.search').fill('大運');
   await captureScreen('notes_search');
   await app.pressButton('notes.closeSearch');
+  await page
+    .getByRole('button')
+    .filter({has: page.getByText(app.t('notes.type.note'), {exact: true})})
+    .first()
+    .click();
+  await captureScreen('note_editor');
+  await app.pressButton('common.cancel');
   await app.pressButton('notes.recordReading');
   await captureScreen('reading_editor');
   await app.pressPickerRow('notes.fields.partner');
@@ -23,4 +30,8 @@ test('notes', async ({app, page, captureScreen}) => {
   await editor.fill('保存できないメモ');
   await app.getControl('button', 'common.retry').waitFor();
   await captureScreen('notes_unsaved');
+  await app.setStorageFault(null);
+  await app.pressButton('common.retry');
+  await editor.fill('来年の転職の時期について相談。'.repeat(3400));
+  await captureScreen('notes_too_long');
 });

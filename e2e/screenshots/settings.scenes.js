@@ -1,6 +1,6 @@
 import {test} from './fixtures';
 
-test('settings', async ({app, captureScreen}) => {
+test('settings', async ({app, page, captureScreen}) => {
   await app.launch();
   await app.selectTab('settings.title');
   await captureScreen('settings');
@@ -13,4 +13,6 @@ test('settings', async ({app, captureScreen}) => {
   await app.pressButton('common.back');
   await app.pressButton('settings.licenses.title');
   await captureScreen('licenses');
+  await page.getByRole('button', {name: /^date-fns/}).click();
+  await captureScreen('licenses_expanded');
 });
