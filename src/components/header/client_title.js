@@ -5,19 +5,37 @@ import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import {
   formatAge,
   formatBirthDateTime,
+  formatDate,
   formatFullName,
   joinParts,
 } from '../../locales/formatters';
+import {getYear} from '../../utils/dates';
+import {formatEraYear} from '../../utils/eras';
 import {useStore} from '../app_context';
 import AppText from '../text/app_text';
 
 // A native header does not limit the width of a custom title.
 const HEADER_BUTTONS_WIDTH = 120;
+// On a narrower screen, the Japanese birth date with its era leaves no room for the age.
+const FULL_DATE_MIN_WIDTH = 375;
+
+function formatShortBirthDateTime(t, {birthDate, birthTime}) {
+  const date = t('workspace.shortBirthDate', {
+    year: getYear(birthDate),
+    eraYear: formatEraYear(birthDate),
+    monthDay: formatDate(t, birthDate, 'shortMonthDay'),
+  });
+  return birthTime ? t('format.dateTime', {date, time: birthTime}) : date;
+}
 
 export default observer(function ClientTitle({client}) {
   const {t} = useTranslation();
   const {calendar} = useStore();
   const {width} = useSafeAreaFrame();
+  const birthDateTime =
+    width < FULL_DATE_MIN_WIDTH
+      ? formatShortBirthDateTime(t, client)
+      : formatBirthDateTime(t, client);
   return (
     <View style={{maxWidth: width - HEADER_BUTTONS_WIDTH}}>
       <AppText
@@ -36,7 +54,7 @@ export default observer(function ClientTitle({client}) {
         adjustsFontSizeToFit
         allowFontScaling={false}>
         {joinParts(t, [
-          formatBirthDateTime(t, client),
+          birthDateTime,
           formatAge(t, client.birthDate, calendar.today),
         ])}
       </AppText>

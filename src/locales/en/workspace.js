@@ -1,5 +1,6 @@
 export default {
   menu: 'Menu',
+  shortBirthDate: '{{monthDay}} {{year}}',
   tabs: {
     today: 'Today',
     week: 'This week',

@@ -1,5 +1,6 @@
 export default {
   menu: 'メニュー',
+  shortBirthDate: '{{year}}({{eraYear}}){{monthDay}}',
   tabs: {
     today: '今日',
     week: '今週',
