@@ -3,7 +3,7 @@ import {useContext} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {DISPLAY_POSITIONS} from '../../bazi/cycle';
-import {SPACING} from '../../theme/metrics';
+import {MIN_TARGET_SIZE, SPACING} from '../../theme/metrics';
 import TermButton from '../glossary/term_button';
 import Card from '../layout/card';
 import {ScreenWidthContext} from '../layout/use_page_padding';
@@ -129,9 +129,10 @@ const styles = StyleSheet.create({
     gap: 0,
     paddingLeft: SPACING.md,
     paddingRight: SPACING.xs,
-    paddingVertical: SPACING.sm,
+    paddingTop: 0,
+    paddingBottom: SPACING.xs,
   },
-  row: {flexDirection: 'row', minHeight: 34},
+  row: {flexDirection: 'row', minHeight: MIN_TARGET_SIZE},
   labels: {width: 46},
   label: {flexGrow: 1, justifyContent: 'center'},
   cell: {flex: 1, alignItems: 'center', justifyContent: 'center'},

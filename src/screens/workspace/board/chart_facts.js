@@ -1,5 +1,6 @@
 import {uniqBy} from 'es-toolkit/array/uniqBy';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {useLanguage} from '../../../components/app_context';
 import FactRow from '../../../components/cells/fact_row';
 import {rowStyles} from '../../../components/cells/row_styles';
@@ -8,6 +9,7 @@ import TermButton, {
   INLINE_HIT_SLOP,
 } from '../../../components/glossary/term_button';
 import {CardList} from '../../../components/layout/card';
+import Row from '../../../components/layout/row';
 import AppText from '../../../components/text/app_text';
 import Badge from '../../../components/text/badge';
 import {formatSignedMinutes, joinParts} from '../../../locales/formatters';
@@ -20,10 +22,7 @@ import {
   describeTermEntry,
   describeTimeCorrection,
 } from '../../../readings/chart_conditions';
-import {SPACING} from '../../../theme/metrics';
-
-// Badges wrap, so the slop is no larger than the gap between their lines.
-const BADGE_HIT_SLOP = {top: SPACING.sm, bottom: SPACING.sm};
+import {MIN_TARGET_SIZE, SPACING} from '../../../theme/metrics';
 
 function getRelationKey({type, characters}) {
   return type + [...characters].sort().join('');
@@ -60,6 +59,29 @@ function SolarTimeRow({chart, client}) {
   );
 }
 
+function RelationsRow({chart}) {
+  const {t} = useTranslation();
+  const relations = uniqBy(chart.relations, getRelationKey);
+  return (
+    <FactRow label={t('board.relations')} termId="relation">
+      {relations.length === 0 ? (
+        <AppText>{t('board.noRelations')}</AppText>
+      ) : (
+        <Row justify="flex-end" gap={null} canWrap style={styles.relations}>
+          {relations.map(relation => (
+            <TermButton
+              key={getRelationKey(relation)}
+              termId={`relation.${relation.type}`}
+              style={styles.relation}>
+              <RelationBadge relation={relation} />
+            </TermButton>
+          ))}
+        </Row>
+      )}
+    </FactRow>
+  );
+}
+
 function MethodRow({calculationMethod}) {
   const {t} = useTranslation();
   const lines = describeCalculationMethod(t, calculationMethod).map(setting =>
@@ -76,7 +98,6 @@ function MethodRow({calculationMethod}) {
 export default function ChartFacts({chart, client}) {
   const {t} = useTranslation();
   const language = useLanguage();
-  const relations = uniqBy(chart.relations, getRelationKey);
   return (
     <CardList>
       <FactRow label={t('board.voidBranches')} termId="voidBranches">
@@ -95,7 +116,9 @@ export default function ChartFacts({chart, client}) {
           termId={`solarTerm.${chart.termEntry.index}`}
           hitSlop={INLINE_HIT_SLOP}
           style={rowStyles.fill}>
-          <AppText align="right">{describeTermEntry(t, chart)}</AppText>
+          <AppText align="right" isCompact>
+            {describeTermEntry(t, chart)}
+          </AppText>
         </TermButton>
         <Badge label={t('board.termDay', {dayCount: chart.termDayCount})} />
       </FactRow>
@@ -113,18 +136,18 @@ export default function ChartFacts({chart, client}) {
         </FactRow>
       )}
       <SolarTimeRow chart={chart} client={client} />
-      <FactRow label={t('board.relations')} termId="relation">
-        {relations.map(relation => (
-          <TermButton
-            key={getRelationKey(relation)}
-            termId={`relation.${relation.type}`}
-            hitSlop={BADGE_HIT_SLOP}>
-            <RelationBadge relation={relation} />
-          </TermButton>
-        ))}
-        {relations.length === 0 && <AppText>{t('board.noRelations')}</AppText>}
-      </FactRow>
+      <RelationsRow chart={chart} />
       <MethodRow calculationMethod={chart.calculationMethod} />
     </CardList>
   );
 }
+
+const styles = StyleSheet.create({
+  // The touch targets are taller than the badges, and extend into the row's padding.
+  relations: {columnGap: SPACING.sm, marginVertical: -SPACING.sm},
+  relation: {
+    minHeight: MIN_TARGET_SIZE,
+    maxWidth: '100%',
+    justifyContent: 'center',
+  },
+});

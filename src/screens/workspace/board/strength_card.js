@@ -3,9 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {ELEMENTS} from '../../../bazi/elements';
 import {getElementPercent, isNearBalanced} from '../../../bazi/strength';
 import ElementLabel from '../../../components/chart/element_label';
-import TermButton, {
-  INLINE_HIT_SLOP,
-} from '../../../components/glossary/term_button';
+import TermButton from '../../../components/glossary/term_button';
 import Card from '../../../components/layout/card';
 import Row from '../../../components/layout/row';
 import AppText from '../../../components/text/app_text';
@@ -22,22 +20,22 @@ export default function StrengthCard({chart}) {
   );
   return (
     <Card style={styles.card}>
-      <Row justify="space-between" gap="xs" canWrap>
-        <Row canWrap>
+      <Row justify="space-between" gap={null} canWrap style={styles.terms}>
+        <Row gap={null} canWrap style={styles.terms}>
           <TermButton
             termId={chart.isStrong ? 'strong' : 'weak'}
-            hitSlop={INLINE_HIT_SLOP}>
+            style={styles.term}>
             <AppText variant="title">{formatStrength(t, chart)}</AppText>
           </TermButton>
           {isNearBalanced(chart) && (
-            <TermButton termId="nearBalanced" hitSlop={INLINE_HIT_SLOP}>
+            <TermButton termId="nearBalanced" style={styles.term}>
               <Badge label={t('board.nearBalanced')} />
             </TermButton>
           )}
         </Row>
-        <TermButton termId="favorableElements" hitSlop={INLINE_HIT_SLOP}>
+        <TermButton termId="favorableElements" style={styles.term}>
           <Row gap="xs" canWrap>
-            <AppText variant="caption" color="textSecondary">
+            <AppText variant="caption" color="textSecondary" isCompact>
               {t('board.favorableElements')}
             </AppText>
             {chart.favorableElements.map(element => (
@@ -79,7 +77,14 @@ export default function StrengthCard({chart}) {
 }
 
 const styles = StyleSheet.create({
-  card: {gap: SPACING.sm, paddingBottom: SPACING.sm},
+  card: {gap: SPACING.xs, paddingVertical: SPACING.sm},
+  terms: {columnGap: SPACING.sm},
+  term: {
+    minWidth: MIN_TARGET_SIZE,
+    minHeight: MIN_TARGET_SIZE,
+    maxWidth: '100%',
+    justifyContent: 'center',
+  },
   bar: {flexDirection: 'row', gap: 2, height: 10},
   segment: {borderRadius: 3},
   share: {
