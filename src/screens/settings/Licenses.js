@@ -1,7 +1,7 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Linking, View} from 'react-native';
 import {useServices} from '../../components/app_context';
+import ExpandableRow from '../../components/cells/expandable_row';
 import LinkRow from '../../components/cells/link_row';
 import {rowStyles} from '../../components/cells/row_styles';
 import {CardList} from '../../components/layout/card';
@@ -9,6 +9,9 @@ import ScrollPage from '../../components/layout/scroll_page';
 import Section from '../../components/layout/section';
 import AppText from '../../components/text/app_text';
 import softwareLicenses from '../../data/software_licenses.json';
+
+// A line break within a paragraph. Licence files are wrapped at about 80 columns.
+const HARD_WRAP_PATTERN = /([\w,")]) *\n *(?=[a-z"(])/gi;
 
 const DATA_SOURCES = [
   {
@@ -39,27 +42,29 @@ const DATA_SOURCES = [
   },
 ];
 
+/** `text` is empty for a package that ships no licence file. */
 function SoftwareLicense({name, license, text}) {
-  const [isExpanded, setIsExpanded] = useState(false);
-  return (
+  const summary = (
     <View>
-      <LinkRow
-        label={name}
-        description={license}
-        aria-expanded={isExpanded}
-        trailingIcon={isExpanded ? 'chevronUp' : 'chevronDown'}
-        onPress={() => setIsExpanded(!isExpanded)}
-      />
-      {isExpanded && (
-        <AppText
-          variant="caption"
-          color="textSecondary"
-          selectable
-          style={rowStyles.stack}>
-          {text || license}
-        </AppText>
-      )}
+      <AppText>{name}</AppText>
+      <AppText variant="footnote" color="textSecondary">
+        {license}
+      </AppText>
     </View>
+  );
+  if (!text) {
+    return (
+      <View accessible style={rowStyles.stack}>
+        {summary}
+      </View>
+    );
+  }
+  return (
+    <ExpandableRow summary={summary}>
+      <AppText variant="caption" color="textSecondary" selectable>
+        {text.replace(HARD_WRAP_PATTERN, '$1 ')}
+      </AppText>
+    </ExpandableRow>
   );
 }
 
