@@ -9,7 +9,7 @@ import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {AppContext, LanguageContext, useStore} from '../components/app_context';
 import {RecoverableTextContext} from '../components/hooks/use_recoverable_text';
-import ScreenFrame from '../components/layout/screen_frame';
+import {HeaderlessScreenFrame} from '../components/layout/screen_frame';
 import LoadStatus from '../components/status/load_status';
 import UnsupportedDate from '../components/status/unsupported_date';
 import {createThemedStyles} from '../components/themed_styles';
@@ -23,7 +23,7 @@ const AppContent = observer(function AppContent() {
   const store = useStore();
   if (store.status !== 'ready') {
     return (
-      <ScreenFrame>
+      <HeaderlessScreenFrame>
         <LoadStatus
           hasFailed={store.status === 'failed'}
           failureKey={
@@ -31,21 +31,21 @@ const AppContent = observer(function AppContent() {
           }
           onRetry={() => store.launch()}
         />
-      </ScreenFrame>
+      </HeaderlessScreenFrame>
     );
   }
   if (!store.calendar.isTodaySupported) {
     return (
-      <ScreenFrame>
+      <HeaderlessScreenFrame>
         <UnsupportedDate />
-      </ScreenFrame>
+      </HeaderlessScreenFrame>
     );
   }
   if (!store.preferences.hasAcceptedDisclaimer) {
     return (
-      <ScreenFrame>
+      <HeaderlessScreenFrame>
         <Welcome />
-      </ScreenFrame>
+      </HeaderlessScreenFrame>
     );
   }
   return <RootStack />;

@@ -1,7 +1,7 @@
 import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
 import {useContext, useState} from 'react';
 import {KeyboardAvoidingView, StyleSheet} from 'react-native';
-import {useSafeAreaFrame} from 'react-native-safe-area-context';
+import {SafeAreaView, useSafeAreaFrame} from 'react-native-safe-area-context';
 import UnsavedBanner from '../status/unsaved_banner';
 import {ScreenWidthContext} from './use_page_padding';
 
@@ -31,6 +31,15 @@ export default function ScreenFrame({children}) {
         {children}
       </ScreenWidthContext>
     </KeyboardAvoidingView>
+  );
+}
+
+/** A ScreenFrame for a screen outside the navigator, where no header clears the status bar. */
+export function HeaderlessScreenFrame({children}) {
+  return (
+    <SafeAreaView edges={['top']} style={styles.frame}>
+      <ScreenFrame>{children}</ScreenFrame>
+    </SafeAreaView>
   );
 }
 

@@ -1,14 +1,12 @@
 import {observer} from 'mobx-react';
 import {useContext, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
-import {SafeAreaView} from 'react-native-safe-area-context';
 import {useServices, useStore} from '../../components/app_context';
 import AppTextInput from '../../components/controls/app_text_input';
 import Button from '../../components/controls/button';
 import {RecoverableTextContext} from '../../components/hooks/use_recoverable_text';
 import Card from '../../components/layout/card';
-import ScreenFrame from '../../components/layout/screen_frame';
+import {HeaderlessScreenFrame} from '../../components/layout/screen_frame';
 import ScrollPage from '../../components/layout/scroll_page';
 import Section from '../../components/layout/section';
 import EmptyState from '../../components/status/empty_state';
@@ -84,21 +82,17 @@ export default observer(function CrashRecovery({resetErrorBoundary}) {
   ]);
 
   return (
-    <SafeAreaView edges={['top']} style={styles.screen}>
-      <ScreenFrame>
-        <ScrollPage>
-          {store.presentation.isActive ? (
-            <PresentationCrash />
-          ) : (
-            <RecoveryOptions
-              unsavedEntries={unsavedEntries}
-              onReturn={resetErrorBoundary}
-            />
-          )}
-        </ScrollPage>
-      </ScreenFrame>
-    </SafeAreaView>
+    <HeaderlessScreenFrame>
+      <ScrollPage>
+        {store.presentation.isActive ? (
+          <PresentationCrash />
+        ) : (
+          <RecoveryOptions
+            unsavedEntries={unsavedEntries}
+            onReturn={resetErrorBoundary}
+          />
+        )}
+      </ScrollPage>
+    </HeaderlessScreenFrame>
   );
 });
-
-const styles = StyleSheet.create({screen: {flex: 1}});

@@ -1,6 +1,5 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useStore} from '../../components/app_context';
 import AppMark from '../../components/app_mark';
 import Button from '../../components/controls/button';
@@ -13,9 +12,8 @@ import DisclaimerPoints from './disclaimer_points';
 export default function Welcome() {
   const {t} = useTranslation();
   const {preferences} = useStore();
-  const insets = useSafeAreaInsets();
   return (
-    <ScrollPage style={{marginTop: insets.top}} contentStyle={styles.content}>
+    <ScrollPage contentStyle={styles.content}>
       <View style={styles.brand}>
         <AppMark size={88} />
         <AppText variant="display" role="heading">
