@@ -1,6 +1,7 @@
 import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {RADII, SPACING} from '../../theme/metrics';
+import {COMPACT_MAX_FONT_SCALE} from '../../theme/typography';
 import Icon from '../icon';
 import Row from '../layout/row';
 import {createThemedStyles} from '../themed_styles';
@@ -33,6 +34,7 @@ export default function SearchField({label, query, onChangeQuery, autoFocus}) {
         autoFocus={autoFocus}
         autoCapitalize="none"
         enterKeyHint="search"
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
         style={styles.input}
       />
       {!isEmpty && (

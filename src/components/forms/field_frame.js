@@ -28,20 +28,26 @@ export function FieldError({error, maxLength}) {
   );
 }
 
-function FieldLabel({label}) {
+function FieldLabel({label, isStacked}) {
   return (
-    <AppText variant="footnote" color="textSecondary" style={styles.label}>
+    <AppText
+      variant="footnote"
+      color="textSecondary"
+      style={!isStacked && styles.inlineLabel}>
       {label}
     </AppText>
   );
 }
 
-/** A form row: `label`, the control as `children`, and the `error` beneath. */
-export function FieldRow({label, error, maxLength, children}) {
+/**
+ * A form row: `label`, the control as `children`, and the `error` beneath. `isStacked` puts the
+ * control under the label.
+ */
+export function FieldRow({label, error, maxLength, isStacked, children}) {
   return (
     <View>
-      <View style={styles.row}>
-        <FieldLabel label={label} />
+      <View style={isStacked ? styles.stack : styles.row}>
+        <FieldLabel label={label} isStacked={isStacked} />
         {children}
       </View>
       <FieldError error={error} maxLength={maxLength} />
@@ -92,7 +98,8 @@ const styles = StyleSheet.create({
     minHeight: 48,
     paddingHorizontal: SPACING.lg,
   },
-  label: {maxWidth: '60%', flexShrink: 1},
+  stack: {paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm},
+  inlineLabel: {maxWidth: '60%', flexShrink: 1},
   value: {flex: 1},
   // A value that does not fit beside its label moves beneath it whole.
   labelAndValue: {

@@ -1,13 +1,24 @@
 import {useController} from 'react-hook-form';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
+import {COMPACT_MAX_FONT_SCALE} from '../../theme/typography';
 import AppTextInput from '../controls/app_text_input';
 import {FieldRow} from './field_frame';
 
 /** A form row with a one-line input. `maxLength` only appears in the error message. */
 export function TextRow({label, error, maxLength, ...inputProps}) {
+  // Large text leaves too little room beside the label, so the input takes a line of its own.
+  const isStacked = useWindowDimensions().fontScale > COMPACT_MAX_FONT_SCALE;
   return (
-    <FieldRow label={label} error={error} maxLength={maxLength}>
-      <AppTextInput label={label} style={styles.input} {...inputProps} />
+    <FieldRow
+      label={label}
+      error={error}
+      maxLength={maxLength}
+      isStacked={isStacked}>
+      <AppTextInput
+        label={label}
+        style={!isStacked && styles.inlineInput}
+        {...inputProps}
+      />
     </FieldRow>
   );
 }
@@ -26,4 +37,4 @@ export default function TextField({name, ...rowProps}) {
   );
 }
 
-const styles = StyleSheet.create({input: {flex: 1, textAlign: 'right'}});
+const styles = StyleSheet.create({inlineInput: {flex: 1, textAlign: 'right'}});
