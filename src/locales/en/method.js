@@ -2,7 +2,7 @@ export default {
   title: 'Calculation method',
   open: 'Match your school',
   introduction:
-    'Schools differ on these four points. A change applies at once to every client’s chart, readings and report.',
+    "Schools differ on these four points. A change applies at once to every client's chart, readings and report.",
   status: {default: 'Default', custom: 'Customised'},
   defaultOption: '{{name}} (default)',
   settingLine: '{{label}}: {{value}}',
@@ -30,14 +30,14 @@ export default {
     lateRatHour: {
       label: 'Births from 23:00',
       nextDayStem: {
-        name: 'Next day’s hour stem',
+        name: "Next day's hour stem",
         description:
-          'The day changes at midnight. A birth from 23:00 keeps its day pillar and takes the hour stem of the next day’s 子 hour.',
+          "The day changes at midnight. A birth from 23:00 keeps its day pillar and takes the hour stem of the next day's 子 hour.",
       },
       sameDayStem: {
-        name: 'Same day’s hour stem',
+        name: "Same day's hour stem",
         description:
-          'The day changes at midnight. A birth from 23:00 keeps its day pillar and takes the hour stem of that same day’s 子 hour.',
+          "The day changes at midnight. A birth from 23:00 keeps its day pillar and takes the hour stem of that same day's 子 hour.",
       },
       nextDay: {
         name: 'Day changes at 23:00',
@@ -50,7 +50,7 @@ export default {
       threePart: {
         name: 'Three-part',
         description:
-          'Abe Taizan’s table (月律分野蔵干). The active stem is chosen by the birth date minus the term-entry date; a birth on the entry date also counts as day 1.',
+          "Abe Taizan's table (月律分野蔵干). The active stem is chosen by the birth date minus the term-entry date; a birth on the entry date also counts as day 1.",
       },
       twentyEight: {
         name: 'Twenty-eight',

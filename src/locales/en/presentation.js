@@ -7,7 +7,7 @@ export default {
   confirmation: {
     title: 'End presentation mode?',
     message:
-      'The practitioner’s screens will be shown again. Please hand the phone back first.',
+      "The practitioner's screens will be shown again. Please hand the phone back first.",
   },
   noPartner: {
     title: 'No partner chosen',

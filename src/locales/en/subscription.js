@@ -70,7 +70,7 @@ export default {
     },
     readings: {
       title: 'Every reading',
-      description: '12 topics, monthly, marriage and name',
+      description: '12 topics, monthly fortune, marriage and name analysis',
     },
     comparison: {
       title: 'Two charts and timing',

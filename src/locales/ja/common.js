@@ -15,7 +15,7 @@ export default {
   clearSearch: '検索をクリア',
   noMatches: {
     title: '見つかりませんでした',
-    message: '言葉を短くするか、別の言葉でお試しください。',
+    message: '短い言葉や別の言葉でお試しください。',
     showAll: 'すべて表示',
   },
   exportDestination: {

@@ -5,7 +5,6 @@ import {CardList} from '../../components/layout/card';
 import Section from '../../components/layout/section';
 
 const LINKS = [
-  {icon: 'help', labelKey: 'help.title', routeName: 'Help'},
   {
     icon: 'info',
     labelKey: 'settings.disclaimer.title',

@@ -20,6 +20,11 @@ export default observer(function MethodSection() {
           value={describeMethodStatus(t, calculationMethod)}
           onPress={() => navigation.navigate('CalculationMethod')}
         />
+        <LinkRow
+          icon="help"
+          label={t('help.title')}
+          onPress={() => navigation.navigate('Help')}
+        />
       </CardList>
     </Section>
   );
