@@ -5,6 +5,7 @@ import {
   exportBackup,
   openBackup,
 } from '../support/backup';
+import {pauseService} from '../support/service_faults';
 import {test} from './fixtures';
 
 /** Makes storage unreadable as soon as a restore has switched the generation. */
@@ -31,9 +32,7 @@ test('unreadable storage', async ({app, captureScreen}) => {
   await app.load({storage: 'unreadable'});
   await app.getControl('button', 'common.retry').waitFor();
   await captureScreen('load_failed');
-  await app.page.evaluate(() => {
-    window.previewServices.storage.open = () => new Promise(() => {});
-  });
+  await pauseService(app.page, 'storage', 'open');
   await app.pressButton('common.retry');
   await captureScreen('loading');
 });

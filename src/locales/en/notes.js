@@ -9,9 +9,9 @@ export default {
     tooLong: 'Not saved',
   },
   tooLong_one:
-    'A note holds {{maxLength}} characters. Remove {{count}} character to save it.',
+    'A note holds {{maxLength}} characters. Remove {{excessLength}} character to save it.',
   tooLong_other:
-    'A note holds {{maxLength}} characters. Remove {{count}} characters to save it.',
+    'A note holds {{maxLength}} characters. Remove {{excessLength}} characters to save it.',
   leaveTooLong: 'The note is too long, so your latest changes are not saved.',
   recordReading: 'Record reading',
   editReading: 'Edit reading',

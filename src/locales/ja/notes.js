@@ -9,7 +9,7 @@ export default {
     tooLong: '未保存',
   },
   tooLong:
-    'メモは{{maxLength}}文字までです。あと{{count}}文字減らすと保存されます。',
+    'メモは{{maxLength}}文字までです。あと{{excessLength}}文字減らすと保存されます。',
   leaveTooLong: 'メモが長すぎるため、最後の変更は保存されていません。',
   recordReading: '鑑定を記録',
   editReading: '鑑定の記録を編集',

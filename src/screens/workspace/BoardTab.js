@@ -7,6 +7,7 @@ import ScrollPage from '../../components/layout/scroll_page';
 import Banner from '../../components/status/banner';
 import AppText from '../../components/text/app_text';
 import {describeBoundaryNotices} from '../../readings/chart_conditions';
+import {joinCharacterGroups} from '../../readings/line_breaks';
 import ChartFacts from './board/chart_facts';
 import PillarDetail from './board/pillar_detail';
 import StrengthCard from './board/strength_card';
@@ -36,7 +37,7 @@ export default observer(function BoardTab({client, chart}) {
         </AppText>
       )}
       {describeBoundaryNotices(t, chart).map(message => (
-        <Banner key={message} message={message} />
+        <Banner key={message} message={joinCharacterGroups(message)} />
       ))}
       <StrengthCard chart={chart} />
       <ChartFacts chart={chart} client={client} />

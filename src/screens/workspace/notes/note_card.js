@@ -30,6 +30,21 @@ function SaveStatus({status}) {
   );
 }
 
+function TooLongBanner({text}) {
+  const {t} = useTranslation();
+  const excessLength = countCharacters(text) - MAX_NOTE_LENGTH;
+  return (
+    <Banner
+      tone="error"
+      message={t('notes.tooLong', {
+        count: excessLength,
+        excessLength: excessLength.toLocaleString('en'),
+        maxLength: MAX_NOTE_LENGTH.toLocaleString('en'),
+      })}
+    />
+  );
+}
+
 /** The editor of today's note. */
 export default observer(function NoteCard({noteDraft}) {
   const {t} = useTranslation();
@@ -43,13 +58,7 @@ export default observer(function NoteCard({noteDraft}) {
         {status !== 'empty' && <SaveStatus status={status} />}
       </Row>
       {status === 'tooLong' && (
-        <Banner
-          tone="error"
-          message={t('notes.tooLong', {
-            maxLength: MAX_NOTE_LENGTH.toLocaleString('en'),
-            count: countCharacters(noteDraft.text) - MAX_NOTE_LENGTH,
-          })}
-        />
+        <TooLongBanner text={noteDraft.text} />
       )}
       <AppTextInput
         key={noteDraft.noteId}
