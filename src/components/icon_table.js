@@ -24,8 +24,6 @@ import Columns2 from 'lucide-react-native/icons/columns-2';
 import Download from 'lucide-react-native/icons/download';
 import Equal from 'lucide-react-native/icons/equal';
 import ExternalLink from 'lucide-react-native/icons/external-link';
-import Eye from 'lucide-react-native/icons/eye';
-import EyeOff from 'lucide-react-native/icons/eye-off';
 import FileText from 'lucide-react-native/icons/file-text';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import Heart from 'lucide-react-native/icons/heart';
@@ -86,7 +84,6 @@ export const ICONS = {
   export: {Svg: Share, symbol: 'square.and.arrow.up'},
   externalLink: {Svg: ExternalLink, symbol: 'arrow.up.right.square'},
   help: {Svg: CircleQuestionMark, symbol: 'questionmark.circle'},
-  hide: {Svg: EyeOff, symbol: 'eye.slash'},
   image: {Svg: Image, symbol: 'photo'},
   import: {Svg: Download, symbol: 'square.and.arrow.down'},
   info: {Svg: Info, symbol: 'info.circle'},
@@ -100,7 +97,6 @@ export const ICONS = {
   pause: {Svg: Pause, symbol: 'pause'},
   play: {Svg: Play, symbol: 'play'},
   presentation: {Svg: Presentation, symbol: 'person.crop.rectangle'},
-  preview: {Svg: Eye, symbol: 'eye'},
   reset: {Svg: RotateCcw, symbol: 'arrow.counterclockwise'},
   scroll: {Svg: ScrollText, symbol: 'scroll'},
   search: {Svg: Search, symbol: 'magnifyingglass'},
