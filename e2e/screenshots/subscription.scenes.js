@@ -9,9 +9,6 @@ function scriptBilling(page, script) {
 test('locked features', async ({app, captureScreen}) => {
   await app.launch({clientCount: 3});
   await app.openClient('沢田', 'topics');
-  await app
-    .getControl('button', 'subscription.upgrade')
-    .scrollIntoViewIfNeeded();
   await captureScreen('locked_block');
   for (const tabId of ['monthly', 'marriage', 'compatibility', 'name']) {
     await app.selectTab(`workspace.tabs.${tabId}`);

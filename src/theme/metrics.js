@@ -7,3 +7,5 @@ export const MIN_TARGET_SIZE = 44;
 export const BUTTON_HEIGHT = 50;
 /** Keeps lines readable on a tablet. */
 export const MAX_CONTENT_WIDTH = 640;
+/** A narrower screen shortens or rearranges the lines that hold a birth date. */
+export const MIN_REGULAR_SCREEN_WIDTH = 375;

@@ -1,6 +1,6 @@
 import {noop} from 'es-toolkit/function/noop';
 import {observer} from 'mobx-react';
-import {useEffect, useState} from 'react';
+import {useContext, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   formatDate,
@@ -8,10 +8,12 @@ import {
   formatRecentDate,
   joinParts,
 } from '../../locales/formatters';
+import {MIN_REGULAR_SCREEN_WIDTH} from '../../theme/metrics';
 import {findExcerpt} from '../../utils/excerpt';
 import {useStore} from '../app_context';
 import Icon from '../icon';
 import Row from '../layout/row';
+import {ScreenWidthContext} from '../layout/use_page_padding';
 import AppText from '../text/app_text';
 import Badge from '../text/badge';
 import ExcerptText from '../text/excerpt_text';
@@ -72,6 +74,15 @@ export default observer(function ClientRow({
   const lastReadingDate =
     client.lastReadingAt &&
     formatRecentDate(t, client.lastReadingAt.slice(0, 10), calendar.today);
+  const isNarrow = useContext(ScreenWidthContext) < MIN_REGULAR_SCREEN_WIDTH;
+  const lastReading = (
+    <Row gap="xs">
+      <AppText variant="caption" color="textSecondary" isCompact>
+        {lastReadingDate ?? t('clients.neverRead')}
+      </AppText>
+      <Icon name="chevronRight" size={16} />
+    </Row>
+  );
   return (
     <EditableRow
       testID="client-row"
@@ -89,13 +100,8 @@ export default observer(function ClientRow({
       onDelete={() => onDelete(client)}
       style={rowStyles.stack}>
       <Row gap="md">
-        <ClientSummary client={client} />
-        <Row gap="xs">
-          <AppText variant="caption" color="textSecondary" isCompact>
-            {lastReadingDate ?? t('clients.neverRead')}
-          </AppText>
-          <Icon name="chevronRight" size={16} />
-        </Row>
+        <ClientSummary client={client} afterName={isNarrow && lastReading} />
+        {!isNarrow && lastReading}
       </Row>
       {isTextMatch && <MatchedExcerpt clientId={client.id} />}
     </EditableRow>

@@ -8,8 +8,11 @@ import Row from '../layout/row';
 import AppText from '../text/app_text';
 import {rowStyles} from './row_styles';
 
-/** The start of a row about `client`: day master, name and birth date. */
-export default observer(function ClientSummary({client}) {
+/**
+ * The start of a row about `client`: day master, name and birth date. `afterName` is an optional
+ * element at the end of the name's line.
+ */
+export default observer(function ClientSummary({client, afterName}) {
   const {t} = useTranslation();
   const store = useStore();
   const age = formatAge(t, client.birthDate, store.calendar.today);
@@ -20,14 +23,17 @@ export default observer(function ClientSummary({client}) {
         size={44}
       />
       <View style={rowStyles.fill}>
-        <AppText variant="large" numberOfLines={1}>
-          <AppText variant="heading">{formatFullName(client)}</AppText>
-          {client.familyNameKana && (
-            <AppText
-              variant="caption"
-              color="textSecondary">{`  ${client.familyNameKana}`}</AppText>
-          )}
-        </AppText>
+        <Row>
+          <AppText variant="large" numberOfLines={1} style={rowStyles.fill}>
+            <AppText variant="heading">{formatFullName(client)}</AppText>
+            {client.familyNameKana && (
+              <AppText
+                variant="caption"
+                color="textSecondary">{`  ${client.familyNameKana}`}</AppText>
+            )}
+          </AppText>
+          {afterName}
+        </Row>
         <Row gap={null} canWrap>
           <AppText variant="footnote" color="textSecondary">
             {formatDate(t, client.birthDate)}

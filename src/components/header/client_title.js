@@ -9,6 +9,7 @@ import {
   formatFullName,
   joinParts,
 } from '../../locales/formatters';
+import {MIN_REGULAR_SCREEN_WIDTH} from '../../theme/metrics';
 import {getYear} from '../../utils/dates';
 import {formatEraYear} from '../../utils/eras';
 import {useStore} from '../app_context';
@@ -16,9 +17,8 @@ import AppText from '../text/app_text';
 
 // A native header does not limit the width of a custom title.
 const HEADER_BUTTONS_WIDTH = 120;
-// On a narrower screen, the Japanese birth date with its era leaves no room for the age.
-const FULL_DATE_MIN_WIDTH = 375;
 
+/** On a narrow screen, the full Japanese date with its era leaves no room for the age. */
 function formatShortBirthDateTime(t, {birthDate, birthTime}) {
   const date = t('workspace.shortBirthDate', {
     year: getYear(birthDate),
@@ -33,7 +33,7 @@ export default observer(function ClientTitle({client}) {
   const {calendar} = useStore();
   const {width} = useSafeAreaFrame();
   const birthDateTime =
-    width < FULL_DATE_MIN_WIDTH
+    width < MIN_REGULAR_SCREEN_WIDTH
       ? formatShortBirthDateTime(t, client)
       : formatBirthDateTime(t, client);
   return (
