@@ -87,7 +87,11 @@ export default observer(function Paywall({route, navigation}) {
 
 const styles = StyleSheet.create({
   summary: {flex: 1},
-  summaryContent: {justifyContent: 'center', paddingTop: 0, paddingBottom: SPACING.md},
+  summaryContent: {
+    justifyContent: 'center',
+    paddingTop: 0,
+    paddingBottom: SPACING.md,
+  },
   brand: {alignItems: 'center', gap: SPACING.xs},
   // The price stays in view. The panel scrolls only at large text sizes.
   panel: {flexGrow: 0, maxHeight: '60%'},

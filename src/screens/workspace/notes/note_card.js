@@ -57,9 +57,7 @@ export default observer(function NoteCard({noteDraft}) {
         </AppText>
         {status !== 'empty' && <SaveStatus status={status} />}
       </Row>
-      {status === 'tooLong' && (
-        <TooLongBanner text={noteDraft.text} />
-      )}
+      {status === 'tooLong' && <TooLongBanner text={noteDraft.text} />}
       <AppTextInput
         key={noteDraft.noteId}
         multiline
