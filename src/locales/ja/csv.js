@@ -5,7 +5,7 @@ export default {
   rowCount: '{{number}}行',
   export: {
     title: 'CSVを書き出す',
-    description: '顧客と四柱の一覧（メモは含みません）',
+    description: '顧客と四柱の一覧（メモを除く）',
     failed:
       'CSVを書き出せませんでした。記録は変更していません。端末の空き容量を確かめて、もう一度お試しください。',
   },
@@ -34,7 +34,7 @@ export default {
   file: {
     title: 'お手元の名簿をそのまま',
     message:
-      '名簿をCSV形式で保存して選んでください。\n内容を確認してから追加できます。',
+      'CSVで保存した名簿を選んでください。\n内容を確認してから追加できます。',
     choose: 'CSVファイルを選ぶ',
     chooseAnother: '別のファイルを選ぶ',
     change: '変更',

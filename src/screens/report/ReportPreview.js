@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, View} from 'react-native';
 import {useNativeComponents} from '../../components/app_context';
 import Button from '../../components/controls/button';
+import Row from '../../components/layout/row';
 import ScrollPage from '../../components/layout/scroll_page';
 import EmptyState from '../../components/status/empty_state';
 import PaidFeature from '../../components/subscription/paid_feature';
@@ -36,7 +37,7 @@ function PreviewPages({report, onFailure}) {
   if (!path) {
     return (
       <View style={styles.progress}>
-        <ActivityIndicator color={colors.accent} />
+        <ActivityIndicator aria-hidden color={colors.accent} />
         <AppText role="status" color="textSecondary" align="center">
           {t('reportBuilder.preview.loading')}
         </AppText>
@@ -75,18 +76,20 @@ function ReportPreview({navigation, workspace: {report}}) {
             icon="warning"
             title={t('reportBuilder.preview.failed')}
             message={t(`reportBuilder.errors.${failure}`)}>
-            {failure === 'logoUnreadable' && (
+            <Row justify="center" canWrap>
+              {failure === 'logoUnreadable' && (
+                <Button
+                  variant="secondary"
+                  label={t('reportBuilder.openBranding')}
+                  onPress={() => navigation.navigate('Branding')}
+                />
+              )}
               <Button
                 variant="secondary"
-                label={t('reportBuilder.openBranding')}
-                onPress={() => navigation.navigate('Branding')}
+                label={t('common.retry')}
+                onPress={() => setFailure(null)}
               />
-            )}
-            <Button
-              variant="secondary"
-              label={t('common.retry')}
-              onPress={() => setFailure(null)}
-            />
+            </Row>
           </EmptyState>
         </ScrollPage>
       ) : (

@@ -24,6 +24,7 @@ function BusinessNameField() {
   return (
     <CardList>
       <FieldRow
+        isStacked
         label={t('branding.businessName')}
         error={isValid ? null : {message: 'tooLong'}}
         maxLength={MAX_BUSINESS_NAME_LENGTH}>
@@ -33,7 +34,6 @@ function BusinessNameField() {
           initialText={settings.businessName ?? ''}
           returnKeyType="done"
           onChangeText={text => setIsValid(branding.setBusinessName(text))}
-          style={styles.input}
         />
       </FieldRow>
     </CardList>
@@ -127,7 +127,4 @@ export default observer(function Branding() {
   );
 });
 
-const styles = StyleSheet.create({
-  content: {gap: SPACING.lg},
-  input: {flex: 1, textAlign: 'right'},
-});
+const styles = StyleSheet.create({content: {gap: SPACING.lg}});
