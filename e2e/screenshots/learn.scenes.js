@@ -1,6 +1,7 @@
 import {pressRow} from '../support/rows';
 import {test} from './fixtures';
 
+const SHEET_ANIMATION_TIME_MS = 1200;
 const HELP_CARDS = [
   'daylightSaving',
   'hiddenStems',
@@ -30,10 +31,12 @@ test('glossary', async ({app, page, captureScreen}) => {
   await captureScreen('learn_no_matches');
 });
 
-test('term on the board', async ({app, captureScreen}) => {
+test('term on the board', async ({app, page, captureScreen}) => {
   await app.launch({clientCount: 8});
   await app.openClient('沢田');
   await app.pressButton('terms.tenGod.sevenKillings');
+  // A click during the animation can scroll the sheet's container.
+  await page.waitForTimeout(SHEET_ANIMATION_TIME_MS);
   await app.pressButton('terms.tenGodGroup.officer');
   await captureScreen('board_related_term');
 });
