@@ -4,8 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {AccessibilityInfo} from 'react-native';
 import Button from '../../components/controls/button';
 import PageFooter from '../../components/layout/page_footer';
-import ScrollPage from '../../components/layout/scroll_page';
-import EmptyState from '../../components/status/empty_state';
+import MessagePage from './message_page';
 
 /** Ends a restore or an import, and leads to the client list. `children` give the details. */
 export default function CompletionPage({title, message, children}) {
@@ -18,10 +17,9 @@ export default function CompletionPage({title, message, children}) {
 
   return (
     <>
-      <ScrollPage>
-        <EmptyState icon="checkCircle" title={title} message={message} />
+      <MessagePage icon="checkCircle" title={title} message={message}>
         {children}
-      </ScrollPage>
+      </MessagePage>
       <PageFooter>
         <Button
           label={t('backup.showClients')}

@@ -3,10 +3,9 @@ import {useTranslation} from 'react-i18next';
 import FeatureRow from '../../../components/cells/feature_row';
 import useChangeAnnouncement from '../../../components/hooks/use_change_announcement';
 import {CardList} from '../../../components/layout/card';
-import ScrollPage from '../../../components/layout/scroll_page';
-import EmptyState from '../../../components/status/empty_state';
 import {MAX_FILE_MEGABYTES, MAX_ROW_COUNT} from '../../../documents/csv/table';
 import {formatInteger} from '../count_text';
+import MessagePage from '../message_page';
 import StepFooter from './step_footer';
 
 const LIMITS = {
@@ -18,12 +17,10 @@ const HINT_ICONS = {required: 'checkCircle', optional: 'add', file: 'document'};
 function FileRequirements() {
   const {t} = useTranslation();
   return (
-    <ScrollPage>
-      <EmptyState
-        icon="table"
-        title={t('csv.file.title')}
-        message={t('csv.file.message')}
-      />
+    <MessagePage
+      icon="table"
+      title={t('csv.file.title')}
+      message={t('csv.file.message')}>
       <CardList>
         {Object.entries(HINT_ICONS).map(([hint, icon]) => (
           <FeatureRow
@@ -34,7 +31,7 @@ function FileRequirements() {
           />
         ))}
       </CardList>
-    </ScrollPage>
+    </MessagePage>
   );
 }
 
@@ -42,13 +39,11 @@ function FileError({error: {code, rowNumber}}) {
   const {t} = useTranslation();
   const advice = t(`csv.fileErrors.${code}.message`, {...LIMITS, rowNumber});
   return (
-    <ScrollPage>
-      <EmptyState
-        icon="warning"
-        title={t(`csv.fileErrors.${code}.title`)}
-        message={`${advice}\n${t('backup.unchanged')}`}
-      />
-    </ScrollPage>
+    <MessagePage
+      icon="warning"
+      title={t(`csv.fileErrors.${code}.title`)}
+      message={`${advice}\n${t('backup.unchanged')}`}
+    />
   );
 }
 
