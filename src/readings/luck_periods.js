@@ -1,3 +1,4 @@
+import {getPolarity} from '../bazi/elements';
 import {
   calculateLuck,
   findCurrentLuckPeriod,
@@ -31,8 +32,8 @@ function selectTextKeys(chart, period, pillar) {
     passageKeys: [
       `${tenGodKey}.${classifyStartAge(period.startAge)}`,
       `luck.lifeStage.${pillar.lifeStage}`,
-      balance !== 'mixed' && `luck.balance.${balance}`,
-      pillar.isVoid && 'luck.void',
+      balance !== 'mixed' && `luck.balance.${balance}.${pillar.stemTenGod}`,
+      pillar.isVoid && `luck.void.${getPolarity(pillar.branch)}`,
     ].filter(Boolean),
   };
 }

@@ -18,7 +18,7 @@ export default {
       'The luck period changes to {{characters}} on the birthday in {{year}}.',
     relations: 'Relations of the year and luck period',
     natalRelations: 'Relations within the chart',
-    positionPair: '{{first}} and {{second}} pillars',
+    positionPair: '{{first}} and {{second}}',
     noRelations: 'No combination, clash, punishment or harm.',
     scores: 'Scores for the year',
   },
@@ -60,7 +60,7 @@ export default {
     hurtingOfficer: {
       headline: 'A decade to hone your craft',
       child:
-        'Feelings run deep in these years, and grown-ups’ answers get questioned. Drawing, music or writing gives all that an outlet.',
+        "Feelings run deep in these years, and grown-ups' answers get questioned. Drawing, music or writing gives all that an outlet.",
       adult:
         'Your standards rise, and you want to master your field. Turn what frustrates you into a proposal or a piece of work.',
       senior:
@@ -135,14 +135,58 @@ export default {
     tomb: 'Nothing seen or heard is wasted; it is all stored up for later.',
     extinction: 'The mind is quick to reset, and sees familiar things afresh.',
     conception: 'Privately, new hopes are slowly taking shape.',
-    nurture: 'There is strength, too, in accepting other people’s kindness.',
+    nurture: "There is strength, too, in accepting other people's kindness.",
   },
-  // Subject: how much effort it takes.
+  // Subject: how much effort it takes. Keyed by ten god, which differs in each of the ten periods.
   balance: {
-    favorable:
-      'Stem and branch both bring favourable elements, so much of this should come naturally.',
-    unfavorable:
-      'The elements add to the chart’s existing imbalance, so it pays to keep something in reserve.',
+    favorable: {
+      friend:
+        'Stem and branch both bring favourable elements, so choices freely made tend to turn out well.',
+      robWealth:
+        'The elements are on your side, and the efforts of others spur you on.',
+      eatingGod:
+        'These are elements that the chart needs, so much of this should come naturally.',
+      hurtingOfficer:
+        'With the elements in better balance, a sharp eye is more readily seen as a gift.',
+      indirectWealth:
+        'The elements lend their support, and getting out and about tends to be rewarded.',
+      directWealth:
+        'Stem and branch both complement the chart, so persistence tends to pay.',
+      sevenKillings:
+        'With the backing of the elements, even an ambitious goal is within reach.',
+      directOfficer:
+        'The elements work in your favour, and everyday good conduct gets noticed.',
+      indirectResource:
+        'These elements suit the chart, so a passing idea has a good chance of bearing fruit.',
+      directResource:
+        'The elements are kind, and help tends to arrive when it is needed.',
+    },
+    unfavorable: {
+      friend:
+        "The elements add to the chart's existing imbalance, so take care not to dig in your heels.",
+      robWealth:
+        'The elements lean heavily one way, so it pays to keep something in reserve.',
+      eatingGod:
+        'These elements draw energy outward, so follow enjoyment with rest.',
+      hurtingOfficer:
+        'These elements can keep the nerves taut, so let good enough be enough.',
+      indirectWealth:
+        'The elements tend to scatter your energy, so leave some days unplanned.',
+      directWealth:
+        'The elements give only modest help, so break large aims into small steps.',
+      sevenKillings:
+        'These elements make the load feel heavier, so ask for help early.',
+      directOfficer:
+        'Under these elements expectations can weigh on you, so keep to your own pace.',
+      indirectResource:
+        'These elements turn thought inward, so talk your ideas over with someone.',
+      directResource:
+        'The chart already has ample support, so take the first step instead of waiting.',
+    },
   },
-  void: 'As the branch is void, give results time to appear, and put substance before show.',
+  // Keyed by the polarity of the branch, which differs between the two void periods.
+  void: {
+    yang: 'As the branch is void, give results time to appear, and put substance before show.',
+    yin: 'This is a void decade, better suited to deepening what you have than to branching out.',
+  },
 };
