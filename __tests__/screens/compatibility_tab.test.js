@@ -91,7 +91,7 @@ it('shows a passage with its basis', async () => {
   expect(screen.getByText(/^沢田 takes 髙橋 seriously/)).toBeOnTheScreen();
   expect(
     screen.getByText(
-      '髙橋’s day master 丁 (Yin Fire) is Direct Wealth to 沢田’s 壬 (Yang Water)',
+      "髙橋's day master 丁 (Yin Fire) is Direct Wealth to 沢田's 壬 (Yang Water)",
     ),
   ).toBeOnTheScreen();
 });
@@ -103,7 +103,7 @@ it("says that the partner's birth time is unknown", async () => {
 
   expect(
     screen.getByText(
-      '髙橋’s birth time is unknown, so that chart has three pillars.',
+      "髙橋's birth time is unknown, so that chart has three pillars.",
     ),
   ).toBeOnTheScreen();
 });

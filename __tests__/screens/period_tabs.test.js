@@ -34,7 +34,7 @@ describe('Today', () => {
   it('reads the day pillar against the day master', async () => {
     await openTab('Today');
 
-    expect(screen.getByLabelText('Today’s pillar 丁亥')).toBeOnTheScreen();
+    expect(screen.getByLabelText("Today's pillar 丁亥")).toBeOnTheScreen();
     expect(screen.getByText('A day to put things in order')).toBeOnTheScreen();
   });
 
@@ -75,7 +75,7 @@ describe('Today', () => {
 
     await advanceAppTime(MS_PER_MINUTE);
 
-    expect(screen.getByLabelText('Today’s pillar 戊子')).toBeOnTheScreen();
+    expect(screen.getByLabelText("Today's pillar 戊子")).toBeOnTheScreen();
   });
 
   it('changes to the current day on return to the foreground', async () => {
@@ -84,7 +84,7 @@ describe('Today', () => {
     jest.setSystemTime(new Date(2027, 0, 10, 8));
     await act(async () => appLifecycle.setForeground(true));
 
-    expect(screen.getByLabelText('Today’s pillar 己丑')).toBeOnTheScreen();
+    expect(screen.getByLabelText("Today's pillar 己丑")).toBeOnTheScreen();
   });
 });
 

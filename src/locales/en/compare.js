@@ -30,5 +30,5 @@ export default {
   namedCharacter: '{{character}} ({{name}})',
   numberedName: '{{name}} ({{number}})',
   unknownHour:
-    '{{name}}’s birth time is unknown, so that chart has three pillars.',
+    "{{name}}'s birth time is unknown, so that chart has three pillars.",
 };

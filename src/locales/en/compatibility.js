@@ -4,7 +4,7 @@ export default {
   noOtherClient: {
     title: 'Add another client first',
     message:
-      'Compatibility reads two charts together. Add the other person’s birth details to begin.',
+      "Compatibility reads two charts together. Add the other person's birth details to begin.",
   },
   unselected: {
     title: 'Compatibility with whom?',
@@ -25,14 +25,14 @@ export default {
   basis: {
     label: 'Basis',
     tenGod:
-      '{{other}}’s day master {{otherCharacter}} is {{result}} to {{subject}}’s {{subjectCharacter}}',
+      "{{other}}'s day master {{otherCharacter}} is {{result}} to {{subject}}'s {{subjectCharacter}}",
     dayStems:
       'Day masters {{subjectCharacter}} and {{otherCharacter}}: {{result}}',
     dayBranches:
       'Day branches {{subjectCharacter}} and {{otherCharacter}}: {{result}}',
     noRelation: 'no relation',
     element:
-      '{{other}}’s heaviest element is {{element}} ({{percent}}%); favourable to {{subject}}: {{favorableElements}}',
+      "{{other}}'s heaviest element is {{element}} ({{percent}}%); favourable to {{subject}}: {{favorableElements}}",
   },
   dayMasters: {
     stemCombination:
@@ -44,7 +44,7 @@ export default {
     eatingGod:
       '{{subject}} relaxes around {{other}} and finds it easy to have fun. Looking after {{other}} is a pleasure in itself, though it is worth leaving room for the favour to be returned.',
     hurtingOfficer:
-      'In {{other}}’s company, {{subject}} is full of words and ideas. Well-meant suggestions can grow too detailed, and they land better with some appreciation attached.',
+      "In {{other}}'s company, {{subject}} is full of words and ideas. Well-meant suggestions can grow too detailed, and they land better with some appreciation attached.",
     indirectWealth:
       '{{other}} stirs {{subject}} into action. It is usually {{subject}} who suggests the outing and makes the arrangements, and asking before going ahead keeps it enjoyable for both.',
     directWealth:
@@ -82,33 +82,33 @@ export default {
   elements: {
     wood: {
       favorable:
-        '{{other}}’s abundant Wood gives {{subject}} the urge to grow. This is the person to tell first about a new venture.',
+        "{{other}}'s abundant Wood gives {{subject}} the urge to grow. This is the person to tell first about a new venture.",
       unfavorable:
-        '{{other}}’s Wood is always reaching for the next thing, which {{subject}} can find tiring. Taking new plans one at a time keeps them in step.',
+        "{{other}}'s Wood is always reaching for the next thing, which {{subject}} can find tiring. Taking new plans one at a time keeps them in step.",
     },
     fire: {
       favorable:
-        '{{other}}’s abundant Fire warms and brightens {{subject}}. When thoughts turn heavy, meeting face to face does real good.',
+        "{{other}}'s abundant Fire warms and brightens {{subject}}. When thoughts turn heavy, meeting face to face does real good.",
       unfavorable:
-        'The heat of {{other}}’s Fire can leave {{subject}} wound up as well. Serious talks go more gently after a pause for breath.',
+        "The heat of {{other}}'s Fire can leave {{subject}} wound up as well. Serious talks go more gently after a pause for breath.",
     },
     earth: {
       favorable:
-        '{{other}}’s abundant Earth gives {{subject}} solid ground to stand on. Anything meant to last is steadier for being planned together.',
+        "{{other}}'s abundant Earth gives {{subject}} solid ground to stand on. Anything meant to last is steadier for being planned together.",
       unfavorable:
-        '{{other}}’s Earth is slow to shift, and {{subject}} can feel its weight. Setting a date to revisit each decision stops things going stale.',
+        "{{other}}'s Earth is slow to shift, and {{subject}} can feel its weight. Setting a date to revisit each decision stops things going stale.",
     },
     metal: {
       favorable:
-        '{{other}}’s abundant Metal cuts through {{subject}}’s hesitation. This is the person to turn to when the options need narrowing.',
+        "{{other}}'s abundant Metal cuts through {{subject}}'s hesitation. This is the person to turn to when the options need narrowing.",
       unfavorable:
-        '{{other}}’s Metal is clear-cut in a way that can sound severe to {{subject}}. Hearing feelings before conclusions turns that frankness into a strength.',
+        "{{other}}'s Metal is clear-cut in a way that can sound severe to {{subject}}. Hearing feelings before conclusions turns that frankness into a strength.",
     },
     water: {
       favorable:
-        '{{other}}’s abundant Water refreshes {{subject}} and loosens fixed ideas. Their best thinking comes from talk that is in no hurry to conclude.',
+        "{{other}}'s abundant Water refreshes {{subject}} and loosens fixed ideas. Their best thinking comes from talk that is in no hurry to conclude.",
       unfavorable:
-        '{{other}}’s Water changes course freely, and {{subject}} can find it hard to pin down. Putting plans and promises in writing sets both at ease.',
+        "{{other}}'s Water changes course freely, and {{subject}} can find it hard to pin down. Putting plans and promises in writing sets both at ease.",
     },
     shared: {
       mixed:

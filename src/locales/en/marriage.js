@@ -45,7 +45,7 @@ export default {
       year: 'The star first appears in the year pillar, the place of origins. Old acquaintances, home towns and introductions by elders tend to bring you together, and visiting where each of you grew up draws you closer.',
       month:
         'The star first appears in the month pillar, where you meet the world. Work and study are the likeliest common ground, and you see the best in each other when you have a task to share.',
-      day: 'The star sits in the day pillar, the spouse’s own seat. The bond is found close to home, and it grows in uneventful hours spent with only each other.',
+      day: "The star sits in the day pillar, the spouse's own seat. The bond is found close to home, and it grows in uneventful hours spent with only each other.",
       hour: 'The star appears in the hour pillar, which looks to the future. This is a bond that ripens with time, helped along by shared pastimes and talk of what is still to come.',
       hidden:
         'The star is stored within the branches, out of plain sight. You tend to discover how much someone matters as you get to know them, and the years that bring the star round help the bond take shape.',

@@ -72,7 +72,7 @@ export default {
     friend:
       'This month asks what you really want. Think it over alone, then let the people around you know.',
     robWealth:
-      'Other people’s successes stir you this month. Pick one of their habits to borrow instead of keeping score.',
+      "Other people's successes stir you this month. Pick one of their habits to borrow instead of keeping score.",
     eatingGod:
       'Comfort calls this month. Gather a few friends round a table and catch up.',
     hurtingOfficer:

@@ -67,7 +67,7 @@ export default {
   numbers,
   threeTalents: {
     title: 'Three talents',
-    note: 'A grid’s last digit gives its element',
+    note: "A grid's last digit gives its element",
     linkTypes: {
       generating: 'Generating',
       same: 'Same',
@@ -111,7 +111,7 @@ export default {
   },
   crossCheck: {
     title: 'Cross-check with the chart',
-    note: 'This weighs each grid’s element, whatever the rating of its number.',
+    note: "This weighs each grid's element, whatever the rating of its number.",
     basis: '{{strength}}; favourable elements: {{elements}}',
     outcomes: {favorable: 'Favourable', unfavorable: 'Not favourable'},
     headlines: {
@@ -123,43 +123,43 @@ export default {
     person: {
       weak: {
         favorable:
-          'The person grid’s element, {{element}}, gives a weak day master backbone. It helps you hold to your own view when it counts.',
+          "The person grid's element, {{element}}, gives a weak day master backbone. It helps you hold to your own view when it counts.",
         unfavorable:
-          'The person grid’s element, {{element}}, asks a lot of a weak day master. Gather allies before you wear yourself out meeting expectations.',
+          "The person grid's element, {{element}}, asks a lot of a weak day master. Gather allies before you wear yourself out meeting expectations.",
       },
       strong: {
         favorable:
-          'The person grid’s element, {{element}}, gives a strong day master something to work on. Your willpower comes out in ways that are useful to others.',
+          "The person grid's element, {{element}}, gives a strong day master something to work on. Your willpower comes out in ways that are useful to others.",
         unfavorable:
-          'The person grid’s element, {{element}}, adds to a day master that is already strong. Consult one person before deciding, and your force comes across as dependability.',
+          "The person grid's element, {{element}}, adds to a day master that is already strong. Consult one person before deciding, and your force comes across as dependability.",
       },
     },
     earth: {
       weak: {
         favorable:
-          'The earth grid’s element, {{element}}, nourishes the day master at the root. Early studies and early friends remain a lasting comfort.',
+          "The earth grid's element, {{element}}, nourishes the day master at the root. Early studies and early friends remain a lasting comfort.",
         unfavorable:
-          'The earth grid’s element, {{element}}, turns your attention outwards from an early age. Allow yourself the time to learn the basics well.',
+          "The earth grid's element, {{element}}, turns your attention outwards from an early age. Allow yourself the time to learn the basics well.",
       },
       strong: {
         favorable:
-          'The earth grid’s element, {{element}}, leads spare energy outwards. The many things you try when young grow into your specialities.',
+          "The earth grid's element, {{element}}, leads spare energy outwards. The many things you try when young grow into your specialities.",
         unfavorable:
-          'The earth grid’s element, {{element}}, encourages an inborn liking for your own way. Making something as part of a team broadens your gifts.',
+          "The earth grid's element, {{element}}, encourages an inborn liking for your own way. Making something as part of a team broadens your gifts.",
       },
     },
     total: {
       weak: {
         favorable:
-          'The total grid’s element, {{element}}, supplies, over a lifetime, what the chart is short of. Support and confidence build with the years.',
+          "The total grid's element, {{element}}, supplies, over a lifetime, what the chart is short of. Support and confidence build with the years.",
         unfavorable:
-          'The total grid’s element, {{element}}, suggests duties that multiply with the years. Review them now and then, and keep some room for yourself.',
+          "The total grid's element, {{element}}, suggests duties that multiply with the years. Review them now and then, and keep some room for yourself.",
       },
       strong: {
         favorable:
-          'The total grid’s element, {{element}}, keeps the chart flowing over a lifetime. The more of your strength you give back, the fuller life feels.',
+          "The total grid's element, {{element}}, keeps the chart flowing over a lifetime. The more of your strength you give back, the fuller life feels.",
         unfavorable:
-          'The total grid’s element, {{element}}, suggests convictions that grow firmer with the years. New pastimes and younger company let in fresh air.',
+          "The total grid's element, {{element}}, suggests convictions that grow firmer with the years. New pastimes and younger company let in fresh air.",
       },
     },
   },

@@ -57,7 +57,7 @@ export default {
   12: {
     title: 'Reach and grasp',
     meaning:
-      'High hopes can lead you to promise more than you can carry. Saying early what you can manage keeps people’s trust.',
+      "High hopes can lead you to promise more than you can carry. Saying early what you can manage keeps people's trust.",
   },
   13: {
     title: 'Winning talent',
@@ -130,7 +130,7 @@ export default {
       'You cannot pass someone in trouble, and so your road is eventful. A home base and a routine turn adventures into assets.',
   },
   27: {
-    title: 'A critic’s pride',
+    title: "A critic's pride",
     meaning:
       'Your judgement is sound, and criticism can be the first thing out. Lead with what is good and your ability is readily accepted.',
   },
@@ -177,7 +177,7 @@ export default {
   36: {
     title: 'Carrying for others',
     meaning:
-      'Your sympathy leads you to shoulder other people’s loads. Setting a limit to your help lets you keep giving it.',
+      "Your sympathy leads you to shoulder other people's loads. Setting a limit to your help lets you keep giving it.",
   },
   37: {
     title: 'Capable and true',

@@ -13,7 +13,7 @@ export default {
       dayHalfTrine:
         'A half trine with the day branch puts you in step with others',
       unfavorable:
-        'Neither stem nor branch brings a favourable element, so the chart’s imbalance shows',
+        "Neither stem nor branch brings a favourable element, so the chart's imbalance shows",
       dayClash: 'A clash with the day branch unsettles your routine',
       void: 'The branch is void, so results are slow to show',
     },
@@ -41,13 +41,13 @@ export default {
       stemCombination:
         'The stem combines with the day master, which heightens attraction',
       dayBranchCombination:
-        'A combination with the day branch, the partner’s seat, draws you closer',
+        "A combination with the day branch, the partner's seat, draws you closer",
       dayClash:
-        'A clash with the day branch, the partner’s seat, makes feelings changeable',
+        "A clash with the day branch, the partner's seat, makes feelings changeable",
       robWealthStemForMan:
         'Rob Wealth controls the spouse star, so a partner can feel overlooked',
       hurtingOfficerStemForWoman:
-        'Hurting Officer controls the spouse star, so a partner’s faults stand out',
+        "Hurting Officer controls the spouse star, so a partner's faults stand out",
       void: 'The branch is void, so feelings take time to become clear',
     },
   },

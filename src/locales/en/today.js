@@ -1,7 +1,7 @@
 export default {
-  dayPillar: 'Today’s pillar',
+  dayPillar: "Today's pillar",
   combines: 'Combine',
-  scoresTitle: 'Today’s scores and why',
+  scoresTitle: "Today's scores and why",
   weekLegend: 'Bars show the overall score. Tap a day for its reading.',
   current: {luck: 'Luck period', year: 'Current year', month: 'Current month'},
   beforeBirth: 'Not yet born',

@@ -112,7 +112,7 @@ export default {
       title: 'Relate the two elements',
       body: {
         companion:
-          'A stem of the day master’s own element belongs to the Companion group.',
+          "A stem of the day master's own element belongs to the Companion group.",
         output:
           'The element that the day master generates is its Output. $t(trace.cycle.generates)',
         wealth:

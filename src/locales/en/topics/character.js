@@ -17,7 +17,7 @@ export default {
     乙: 'You have the resilience of a climbing plant: soft to the touch and very hard to uproot. Faced with a wall, you find a way round it and still arrive where you meant to.',
     丙: 'There is something of the sun about you, and a room feels warmer when you walk in. Your face gives away whatever you feel, which makes you poor at secrets and easy to like.',
     丁: 'Like a lamp after dark, you look calm and burn hotter than anyone suspects. Small changes catch your attention, and what touches you stays with you for years.',
-    戊: 'You have a mountain’s composure, and it takes a good deal to shake you. Fashions pass over you like weather, and what you take on you do not put down halfway.',
+    戊: "You have a mountain's composure, and it takes a good deal to shake you. Fashions pass over you like weather, and what you take on you do not put down halfway.",
     己: 'Like well-kept farmland, you take in whatever comes and turn it to use. People find you easy to approach, and seldom guess how much you are turning over underneath.',
     庚: 'You are made like forged steel, with a clean edge and a dislike of half measures. Easy times show less of you than a hard problem does.',
     辛: 'Like a cut gem, you are finely made and have standards of your own. A careless remark can leave a scratch, yet you have a way of turning even that into polish.',

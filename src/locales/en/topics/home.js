@@ -16,7 +16,7 @@ export default {
     friend:
       'Even at home you need your own pace and your own corner. Divide the chores outright, and let each person do theirs in their own way.',
     robWealth:
-      'You think of a household as a team and take its fortunes personally. Agree what is shared and what is each person’s own, so that generosity never turns into a grievance.',
+      "You think of a household as a team and take its fortunes personally. Agree what is shared and what is each person's own, so that generosity never turns into a grievance.",
     eatingGod:
       'Home is where you put your feet up and eat well. Dull decisions are easily postponed there, so get them out of the way over a pot of tea.',
     hurtingOfficer:
@@ -30,7 +30,7 @@ export default {
     directOfficer:
       'You keep your word and your manners with family as you would with anyone. When the list of “shoulds” grows long, it is time to go over the house rules together.',
     indirectResource:
-      'You would sooner devise a way of living than copy the neighbours’. You also need hours alone with your own interests; say so before you disappear and no one will take it amiss.',
+      "You would sooner devise a way of living than copy the neighbours'. You also need hours alone with your own interests; say so before you disappear and no one will take it amiss.",
     directResource:
       'What you want from home is peace and the feeling of being understood. Ask for what you need instead of hoping it will be guessed, and care will flow both ways.',
   },

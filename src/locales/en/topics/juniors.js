@@ -27,7 +27,7 @@ export default {
     directWealth:
       'You are patient in teaching the basics, from turning up on time to caring for tools. You will want to head off every mistake, but a small stumble teaches well too.',
     sevenKillings:
-      'You bring out grit by setting a task slightly beyond someone’s reach. Tell them first that you are on their side whatever happens, and they will take the challenge as a compliment.',
+      "You bring out grit by setting a task slightly beyond someone's reach. Tell them first that you are on their side whatever happens, and they will take the challenge as a compliment.",
     directOfficer:
       'You do as you say, which makes you someone the young can model themselves on. Tell them about a failure of yours now and then, and they will find it easier to admit their own.',
     indirectResource:

@@ -28,7 +28,7 @@ export default {
     sevenKillings:
       'Family life tends to teach you early how to stand firm. That strength is yours to keep, but you need not be the capable one at every gathering.',
     directOfficer:
-      'You take your family’s principles and hopes seriously. Sort what you want to carry on from what can end with you, and you keep the pride without the weight.',
+      "You take your family's principles and hopes seriously. Sort what you want to carry on from what can end with you, and you keep the pride without the weight.",
     indirectResource:
       'A grandparent, a teacher or some other elder may shape you as much as your parents do. You see the good in your family most clearly from a little way off.',
     directResource:

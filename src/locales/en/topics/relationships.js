@@ -9,7 +9,7 @@ export default {
   },
   manner: {
     wood: 'You are quick to see what someone could become, and cannot help urging them on. Hold your advice until it is asked for and it will be heard as the kindness it is.',
-    fire: 'You feel a friend’s triumphs and disappointments as if they were yours. When the same warmth does not come back, it helps to remember that some people just show it less.',
+    fire: "You feel a friend's triumphs and disappointments as if they were yours. When the same warmth does not come back, it helps to remember that some people just show it less.",
     earth:
       'People confide in you because you hear them out. Be clear about how much you can do, or you will end up carrying their load along with their secret.',
     metal:
