@@ -1,5 +1,6 @@
 import {CLIENT} from '../support/clients';
 import {test} from './fixtures';
+import {scrollToTop} from './scrolling';
 
 async function selectClient(app, buttonKey, name) {
   await app.pressButton(buttonKey);
@@ -14,10 +15,10 @@ test('compatibility', async ({app, captureScreen}) => {
   await captureScreen('compatibility_unselected');
   await selectClient(app, 'compatibility.choosePartner', '髙橋');
   await captureScreen('compatibility');
-  await app
-    .getControl('heading', 'compatibility.summaryTitle')
-    .evaluate(heading => heading.scrollIntoView());
+  await scrollToTop(app.getControl('heading', 'compatibility.summaryTitle'));
   await captureScreen('compatibility_summary');
+  await app.pressPickerRow('compatibility.partner');
+  await captureScreen('compatibility_picker');
 });
 
 test('compare', async ({app, page, captureScreen}) => {

@@ -1,6 +1,7 @@
 import {expect} from '@playwright/test';
 import {CLIENT} from '../support/clients';
 import {test} from './fixtures';
+import {scrollToTop} from './scrolling';
 
 test('name', async ({app, page, captureScreen}) => {
   await app.launch({clientCount: 8, billing: 'pro'});
@@ -19,9 +20,7 @@ test('name', async ({app, page, captureScreen}) => {
   await captureScreen('name_editor');
   await app.pressButton('common.close');
   await page.getByTestId('sheet').waitFor({state: 'detached'});
-  await app
-    .getControl('heading', 'name.threeTalents.title')
-    .evaluate(heading => heading.scrollIntoView());
+  await scrollToTop(app.getControl('heading', 'name.threeTalents.title'));
   await captureScreen('name_three_talents');
   await page.getByText(app.t('name.method')).scrollIntoViewIfNeeded();
   await captureScreen('name_cross_check');

@@ -1,16 +1,19 @@
 import {test} from './fixtures';
+import {scrollToTop} from './scrolling';
 
 /** Presses the last button whose name matches `name`, and scrolls it to the top of its page. */
 async function expandRow(page, name) {
   const row = page.getByRole('button', {name}).last();
   await row.click();
-  await row.evaluate(element => element.scrollIntoView());
+  await scrollToTop(row);
 }
 
 test('today and this week', async ({app, page, captureScreen}) => {
   await app.launch({clientCount: 8});
   await app.openClient('沢田', 'today');
   await captureScreen('today');
+  await scrollToTop(app.getControl('heading', 'today.scoresTitle'));
+  await captureScreen('today_scores');
   await app.selectTab('workspace.tabs.week');
   await captureScreen('week');
   await expandRow(page, /庚寅/);
@@ -37,9 +40,7 @@ test('a year without a birth time', async ({app, page, captureScreen}) => {
   await app.launch({clientCount: 8, billing: 'pro'});
   await app.openClient('𠮷田', 'luck');
   await page.getByRole('button', {name: /^2027/}).click();
-  await page
-    .getByRole('heading', {name: /^2027/})
-    .evaluate(element => element.scrollIntoView());
+  await scrollToTop(page.getByRole('heading', {name: /^2027/}));
   await captureScreen('luck_year_unknown_time');
 });
 
@@ -60,8 +61,9 @@ test('periods in the middle of a year', async ({app, page, captureScreen}) => {
   await captureScreen('luck_year');
 });
 
-test('today for a future birth', async ({app, captureScreen}) => {
+test('today for a future birth', async ({app, page, captureScreen}) => {
   await app.launch({clientCount: 8, today: '1982-06-01'});
   await app.openClient('𠮷田', 'today');
+  await page.getByText(app.t('today.beforeBirth')).scrollIntoViewIfNeeded();
   await captureScreen('today_future_birth');
 });

@@ -1,9 +1,6 @@
 import {CLIENT} from '../support/clients';
 import {test} from './fixtures';
-
-function scrollToTop(locator) {
-  return locator.evaluate(element => element.scrollIntoView({block: 'start'}));
-}
+import {scrollToTop} from './scrolling';
 
 async function showBasis({page, t}, testId) {
   const card = page.getByTestId(testId);
