@@ -36,7 +36,7 @@ it('lists a bond year with its age and reasons', async () => {
   await openMarriage();
 
   expect(screen.getAllByTestId('bond-year')[0]).toHaveTextContent(
-    /^2027丁未Age 39.*Spouse star in the branch.*Combines with day master 壬/,
+    /^丁未.*2027 · Age 39.*Spouse star in the branch.*Combines with day master 壬/,
   );
 });
 

@@ -107,7 +107,13 @@ export default function RelationList({
 const useStyles = createThemedStyles(colors => ({
   row: {gap: SPACING.xs, paddingVertical: SPACING.sm},
   selected: {backgroundColor: colors.accentTint},
-  end: {flex: 1, flexDirection: 'row', alignItems: 'center', gap: 6},
+  end: {
+    flex: 1,
+    minWidth: 78,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+  },
   mirrored: {flexDirection: 'row-reverse'},
-  type: {maxWidth: '38%', alignItems: 'center', gap: SPACING.xs},
+  type: {flexShrink: 1, alignItems: 'center', gap: SPACING.xs},
 }));

@@ -6,6 +6,7 @@ import {DISPLAY_POSITIONS} from '../../bazi/cycle';
 import {TWIN_BOARD_LAYOUT, buildTwinBoards} from '../../diagrams/twin_boards';
 import {joinParts} from '../../locales/formatters';
 import {formatNamedCharacter} from '../../readings/chart_pair';
+import {describeStemRole} from '../../readings/stem_role';
 import {SPACING} from '../../theme/metrics';
 import {TEXT_VARIANTS} from '../../theme/typography';
 import {useLanguage} from '../app_context';
@@ -36,20 +37,13 @@ export function useTwinBoardDiagram(relations) {
   );
 }
 
-function describeStemRole(t, pillar) {
-  if (!pillar) {
-    return t('clients.unknownTime');
-  }
-  return pillar.stemTenGod
-    ? t(`terms.tenGod.${pillar.stemTenGod}`)
-    : t('terms.dayMaster');
-}
-
 function BoardPillar({name, position, pillar, height, isMirrored}) {
   const {t} = useTranslation();
   const hasCaptions = useLanguage() === 'en';
   const characters = pillar ? [pillar.stem, pillar.branch] : [null, null];
-  const stemRole = describeStemRole(t, pillar);
+  const stemRole = pillar
+    ? describeStemRole(t, pillar)
+    : t('clients.unknownTime');
   const textProps = {
     align: isMirrored ? 'left' : 'right',
     allowFontScaling: false,

@@ -1,14 +1,14 @@
 import {uniq} from 'es-toolkit/array/uniq';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import Svg, {G, Rect, Text as SvgText} from 'react-native-svg';
+import Svg, {G, Rect} from 'react-native-svg';
 import {getElement} from '../../bazi/elements';
 import {buildMiniBoard} from '../../diagrams/mini_board';
 import {joinParts} from '../../locales/formatters';
 import {describeCell} from '../../readings/basis';
-import {SERIF_FONT_FAMILY} from '../../theme/typography';
 import {useLanguage} from '../app_context';
 import {useColors} from '../themed_styles';
+import DiagramText from './diagram_text';
 
 const DIMMED_OPACITY = 0.5;
 const RING_OFFSET = 3;
@@ -17,8 +17,6 @@ const SHARE_DASH_PATTERN = '3 3';
 const RADIUS_RATIO = 0.22;
 const FONT_SIZE_RATIO = 0.6;
 const BASELINE_RATIO = 0.72;
-
-const TEXT_PROPS = {fontFamily: SERIF_FONT_FAMILY, textAnchor: 'middle'};
 
 function getSquareProps({centerX, y, size}, outset) {
   return {
@@ -44,14 +42,13 @@ function Tile({tile, basis, hasCaption}) {
     <G>
       <G opacity={isHighlighted ? 1 : DIMMED_OPACITY}>
         <Rect {...getSquareProps(tile, 0)} fill={colors[`${element}Tint`]} />
-        <SvgText
-          {...TEXT_PROPS}
+        <DiagramText
           x={centerX}
           y={y + size * BASELINE_RATIO}
           fontSize={size * FONT_SIZE_RATIO}
-          fill={colors[element]}>
+          color={element}>
           {character}
-        </SvgText>
+        </DiagramText>
       </G>
       {isHighlighted && (
         <Rect
@@ -63,14 +60,9 @@ function Tile({tile, basis, hasCaption}) {
         />
       )}
       {hasCaption && (
-        <SvgText
-          {...TEXT_PROPS}
-          x={centerX}
-          y={captionY}
-          fontSize={10}
-          fill={colors.textSecondary}>
+        <DiagramText x={centerX} y={captionY} fontSize={10}>
           {t(`terms.character.${character}`)}
-        </SvgText>
+        </DiagramText>
       )}
     </G>
   );
@@ -79,7 +71,6 @@ function Tile({tile, basis, hasCaption}) {
 /** The pillars of `chart`, with a ring around each cell that a fact of `basis` reads. */
 export default function MiniBoard({chart, basis}) {
   const {t} = useTranslation();
-  const colors = useColors();
   const hasCaptions = useLanguage() === 'en';
   const {width, height, columns} = buildMiniBoard(chart.pillars, hasCaptions);
   const cellNames = uniq(
@@ -94,14 +85,9 @@ export default function MiniBoard({chart, basis}) {
       <Svg width="100%" height={height} viewBox={`0 0 ${width} ${height}`}>
         {columns.map(({position, centerX, headingY, tiles}) => (
           <G key={position}>
-            <SvgText
-              {...TEXT_PROPS}
-              x={centerX}
-              y={headingY}
-              fontSize={12}
-              fill={colors.textSecondary}>
+            <DiagramText x={centerX} y={headingY} fontSize={12}>
               {t(`terms.position.${position}`)}
-            </SvgText>
+            </DiagramText>
             {tiles.map(tile => (
               <Tile
                 key={tile.part}

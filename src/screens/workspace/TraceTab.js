@@ -63,7 +63,7 @@ export default observer(function TraceTab({client, chart, isActive}) {
             />
           </>
         ) : (
-          <MissingHour clientId={client.id} />
+          <MissingHour client={client} />
         )}
       </ScrollPage>
       {trace && <PlayerControls player={player} />}

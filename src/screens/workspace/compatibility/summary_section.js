@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Card from '../../../components/layout/card';
+import SectionHeading from '../../../components/layout/section_heading';
 import AppText from '../../../components/text/app_text';
 import {createThemedStyles} from '../../../components/themed_styles';
 import {RADII, SPACING} from '../../../theme/metrics';
@@ -11,9 +12,7 @@ export default function SummarySection({section}) {
   const styles = useStyles();
   return (
     <Card>
-      <AppText variant="heading" role="heading">
-        {section.title}
-      </AppText>
+      <SectionHeading title={section.title} />
       {section.passages.map(({text, basis}) => (
         <View key={text} style={styles.passage}>
           <AppText variant="reading">{text}</AppText>

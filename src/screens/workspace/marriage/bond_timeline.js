@@ -1,20 +1,15 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import Svg, {Circle, G, Rect, Text as SvgText} from 'react-native-svg';
+import Svg, {Circle, G, Rect} from 'react-native-svg';
 import Row from '../../../components/layout/row';
+import DiagramText from '../../../components/readings/diagram_text';
 import AppText from '../../../components/text/app_text';
 import {useColors} from '../../../components/themed_styles';
 import {buildBondTimeline} from '../../../diagrams/bond_timeline';
 import {joinParts} from '../../../locales/formatters';
 import {SPACING} from '../../../theme/metrics';
-import {SERIF_FONT_FAMILY} from '../../../theme/typography';
 
 const OTHER_YEAR_OPACITY = 0.3;
-const TEXT_PROPS = {
-  fontFamily: SERIF_FONT_FAMILY,
-  fontSize: 11,
-  textAnchor: 'middle',
-};
 
 function Bar({isBondYear, ...rectProps}) {
   const colors = useColors();
@@ -36,28 +31,19 @@ function VoidMarker({x, y}) {
 }
 
 function YearColumn({bar, baselineY}) {
-  const colors = useColors();
   return (
     <G>
       <Bar {...bar.rect} isBondYear={bar.isBondYear} />
       {bar.isBondYear && (
-        <SvgText
-          {...TEXT_PROPS}
-          x={bar.centerX}
-          y={bar.rect.y - 4}
-          fill={colors.accent}>
+        <DiagramText x={bar.centerX} y={bar.rect.y - 4} color="accent">
           {bar.points}
-        </SvgText>
+        </DiagramText>
       )}
       {bar.isVoid && <VoidMarker x={bar.centerX} y={baselineY + 8} />}
       {bar.hasYearLabel && (
-        <SvgText
-          {...TEXT_PROPS}
-          x={bar.centerX}
-          y={baselineY + 26}
-          fill={colors.textSecondary}>
+        <DiagramText x={bar.centerX} y={baselineY + 26}>
           {bar.year}
-        </SvgText>
+        </DiagramText>
       )}
     </G>
   );

@@ -43,7 +43,9 @@ export default function BondYears({years, bondYears}) {
         ))}
       </CardList>
       {bondYears.some(bondYear => bondYear.isVoid) && (
-        <AppText variant="footnote">{t('marriage.bondYears.voidNote')}</AppText>
+        <AppText variant="caption" color="textSecondary">
+          {t('marriage.bondYears.voidNote')}
+        </AppText>
       )}
       <AppText variant="caption" color="textSecondary">
         {t('marriage.bondYears.footnote', {minPoints: MIN_BOND_POINTS})}

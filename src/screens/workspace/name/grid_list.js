@@ -33,7 +33,7 @@ function GridRow({grid}) {
         </View>
         <Row justify="space-between" gap="xs" canWrap style={rowStyles.fill}>
           <View style={styles.titles}>
-            <AppText isBold>{title}</AppText>
+            <AppText isSerif>{title}</AppText>
             <AppText variant="caption" color="textSecondary">
               {scope}
             </AppText>

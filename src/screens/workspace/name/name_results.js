@@ -11,6 +11,7 @@ import {joinParts} from '../../../locales/formatters';
 import {describeNameResults} from '../../../readings/name';
 import {SPACING} from '../../../theme/metrics';
 import GridList from './grid_list';
+import NamePassage from './name_passage';
 import PolarityMark from './polarity_mark';
 
 // The three talents run from heaven on the left to earth on the right.
@@ -33,7 +34,13 @@ function TalentElement({grids, gridId, element}) {
 }
 
 function TalentLink({link}) {
-  return <Icon name={DIRECTION_ICONS[link.direction] ?? 'equal'} size={18} />;
+  return (
+    <Icon
+      name={DIRECTION_ICONS[link.direction] ?? 'equal'}
+      size={24}
+      color="accent"
+    />
+  );
 }
 
 function ThreeTalentsCard({grids, threeTalents: {elements, links}}) {
@@ -61,19 +68,12 @@ function ThreeTalentsCard({grids, threeTalents: {elements, links}}) {
       </Row>
       <Divider />
       {links.map(({id, title, typeLabel, text}) => (
-        <View key={id} accessible style={styles.passage}>
-          <Row justify="space-between">
-            <AppText
-              variant="footnote"
-              color="textSecondary"
-              isBold
-              style={styles.passageTitle}>
-              {title}
-            </AppText>
-            <Badge label={typeLabel} />
-          </Row>
-          <AppText variant="reading">{text}</AppText>
-        </View>
+        <NamePassage
+          key={id}
+          title={title}
+          badge={<Badge label={typeLabel} />}
+          text={text}
+        />
       ))}
     </Card>
   );
@@ -114,29 +114,26 @@ function CrossCheckCard({grids, crossCheck: {headline, basis, checks}}) {
   return (
     <Card>
       <SectionHeading title={t('name.crossCheck.title')} note={basis} />
-      <View style={styles.passage}>
-        <AppText isBold>{headline}</AppText>
+      <View style={styles.headline}>
+        <AppText isSerif>{headline}</AppText>
         <AppText variant="caption" color="textSecondary">
           {t('name.crossCheck.note')}
         </AppText>
       </View>
       <Divider />
       {checks.map(({gridId, element, isFavorable, outcomeLabel, text}) => (
-        <View key={gridId} accessible style={styles.passage}>
-          <Row justify="space-between" canWrap>
-            <Row>
-              <AppText variant="footnote" color="textSecondary" isBold>
-                {formatGrid(t, grids, gridId)}
-              </AppText>
-              <ElementLabel element={element} />
-            </Row>
+        <NamePassage
+          key={gridId}
+          title={formatGrid(t, grids, gridId)}
+          badge={
             <Badge
               label={outcomeLabel}
               tone={isFavorable ? 'accent' : 'neutral'}
             />
-          </Row>
-          <AppText variant="reading">{text}</AppText>
-        </View>
+          }
+          text={text}>
+          <ElementLabel element={element} />
+        </NamePassage>
       ))}
     </Card>
   );
@@ -162,6 +159,5 @@ export default function NameResults({results}) {
 const styles = StyleSheet.create({
   talent: {flex: 1, alignSelf: 'flex-start', alignItems: 'center'},
   polarity: {alignItems: 'center', gap: SPACING.xs},
-  passage: {gap: SPACING.xs},
-  passageTitle: {flexShrink: 1},
+  headline: {gap: SPACING.xs},
 });

@@ -12,10 +12,11 @@ import AppText from '../../../components/text/app_text';
 import {createThemedStyles} from '../../../components/themed_styles';
 import {joinParts} from '../../../locales/formatters';
 import {buildAnnualDetail} from '../../../readings/annual_flow';
+import {describeStemRole} from '../../../readings/stem_role';
 import {SPACING} from '../../../theme/metrics';
 import PeriodBadges from './period_badges';
 import ScoreBreakdown from './score_breakdown';
-import StackedPillar, {describeStemRole} from './stacked_pillar';
+import StackedPillar from './stacked_pillar';
 
 const COLUMN_POSITIONS = [...DISPLAY_POSITIONS, 'luck', 'annual'];
 

@@ -6,10 +6,10 @@ import {getTermPillars} from '../../../bazi/pillars';
 import {MISSING_VALUE} from '../../../components/chart/character_tile';
 import ElementText from '../../../components/chart/element_text';
 import Card from '../../../components/layout/card';
+import {PillarCaption} from '../../../components/readings/pillar_tiles';
 import AppText from '../../../components/text/app_text';
 import {joinParts} from '../../../locales/formatters';
 import {SPACING} from '../../../theme/metrics';
-import {PillarCaption} from './pillar_tiles';
 
 /** `period` is null for the luck period of a future birth. */
 function CurrentPeriod({chart, label, period}) {

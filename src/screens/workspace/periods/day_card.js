@@ -2,9 +2,9 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {CaptionedTile} from '../../../components/chart/character_tile';
 import TermButton from '../../../components/glossary/term_button';
-import Icon from '../../../components/icon';
 import Card from '../../../components/layout/card';
 import Row from '../../../components/layout/row';
+import TileConnector from '../../../components/readings/tile_connector';
 import AppText from '../../../components/text/app_text';
 import {formatDate} from '../../../locales/formatters';
 import {describePassages} from '../../../readings/period_text';
@@ -39,21 +39,17 @@ function LabeledTiles({label, characters}) {
 function Connector({hasStemCombination}) {
   const {t} = useTranslation();
   if (!hasStemCombination) {
-    return (
-      <View aria-hidden style={styles.connector}>
-        <Icon name="arrowLeftRight" size={28} color="textSecondary" />
-      </View>
-    );
+    return <TileConnector tileSize={TILE_SIZE} icon="arrowLeftRight" />;
   }
   return (
     <TermButton
       termId="relation.stemCombination"
-      aria-label={t('terms.relation.stemCombination')}
-      style={styles.connector}>
-      <AppText variant="caption" color="accent" isBold allowFontScaling={false}>
-        {t('today.combines')}
-      </AppText>
-      <Icon name="arrowLeftRight" size={28} color="accent" />
+      aria-label={t('terms.relation.stemCombination')}>
+      <TileConnector
+        tileSize={TILE_SIZE}
+        icon="arrowLeftRight"
+        label={t('today.combines')}
+      />
     </TermButton>
   );
 }
@@ -94,10 +90,4 @@ export default function DayCard({dayMaster, reading}) {
 const styles = StyleSheet.create({
   comparison: {alignItems: 'flex-start'},
   tiles: {alignItems: 'center', gap: SPACING.xs},
-  connector: {
-    width: 64,
-    height: TILE_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
 });

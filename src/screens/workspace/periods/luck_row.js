@@ -1,8 +1,10 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
+import {useLanguage} from '../../../components/app_context';
 import ExpandableRow from '../../../components/cells/expandable_row';
 import {rowStyles} from '../../../components/cells/row_styles';
 import Row from '../../../components/layout/row';
+import PillarTiles from '../../../components/readings/pillar_tiles';
 import AppText from '../../../components/text/app_text';
 import Badge from '../../../components/text/badge';
 import {joinParts} from '../../../locales/formatters';
@@ -12,11 +14,11 @@ import {
   describePeriodPillar,
 } from '../../../readings/period_text';
 import PeriodBadges from './period_badges';
-import PillarTiles from './pillar_tiles';
 
 /** One element of buildLuckReadings, which opens to its text. */
 export default function LuckRow({reading}) {
   const {t} = useTranslation();
+  const language = useLanguage();
   const {pillar, isCurrent} = reading;
   const isBeforeStart = reading.number === 0;
   const ageRange = describeAgeRange(t, reading);
@@ -35,20 +37,16 @@ export default function LuckRow({reading}) {
       </AppText>
       <PillarTiles pillar={pillar} />
       <Row gap="xs" justify="space-between" canWrap style={rowStyles.fill}>
-        <Row gap={null} canWrap style={styles.names}>
+        <View style={[styles.names, language === 'ja' && styles.inlineNames]}>
           {!isBeforeStart && (
-            <AppText variant="footnote" isBold isCompact style={styles.name}>
+            <AppText variant="footnote" isBold isCompact>
               {t(`terms.tenGod.${pillar.stemTenGod}`)}
             </AppText>
           )}
-          <AppText
-            variant="footnote"
-            color="textSecondary"
-            isCompact
-            style={styles.name}>
+          <AppText variant="footnote" color="textSecondary" isCompact>
             {description}
           </AppText>
-        </Row>
+        </View>
         {(pillar.isVoid || isCurrent) && (
           <Row gap="xs" canWrap>
             {pillar.isVoid && <Badge label={t('terms.void')} />}
@@ -80,7 +78,7 @@ export default function LuckRow({reading}) {
 }
 
 const styles = StyleSheet.create({
-  ageRange: {width: 76},
-  names: {maxWidth: '100%', columnGap: 6},
-  name: {flexShrink: 1},
+  ageRange: {width: 72},
+  names: {maxWidth: '100%'},
+  inlineNames: {flexDirection: 'row', gap: 6},
 });

@@ -7,6 +7,7 @@ import ExpandableRow, {
 import ElementText from '../../../components/chart/element_text';
 import {CardList, Divider} from '../../../components/layout/card';
 import Row from '../../../components/layout/row';
+import {PillarCaption} from '../../../components/readings/pillar_tiles';
 import AppText from '../../../components/text/app_text';
 import {formatJstInstant, joinParts} from '../../../locales/formatters';
 import {SCORE_AXES} from '../../../readings/period_scores';
@@ -17,7 +18,6 @@ import {
 } from '../../../readings/period_text';
 import {SPACING} from '../../../theme/metrics';
 import PeriodBadges from './period_badges';
-import {PillarCaption} from './pillar_tiles';
 import ScoreBreakdown from './score_breakdown';
 import ScoreMeter from './score_meter';
 

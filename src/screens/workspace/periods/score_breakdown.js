@@ -2,8 +2,8 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {rowStyles} from '../../../components/cells/row_styles';
 import Row from '../../../components/layout/row';
+import ScoreReason from '../../../components/readings/score_reason';
 import AppText from '../../../components/text/app_text';
-import {formatSignedNumber} from '../../../locales/formatters';
 import {
   BASE_SCORE,
   MAX_SCORE,
@@ -13,24 +13,6 @@ import {
 import {describeScores} from '../../../readings/period_text';
 import {SPACING} from '../../../theme/metrics';
 import ScoreMeter from './score_meter';
-
-function Reason({reason: {points, textKey}}) {
-  const {t} = useTranslation();
-  return (
-    <Row accessible gap="xs" style={styles.reason}>
-      <AppText
-        variant="footnote"
-        color={points > 0 ? 'accent' : 'textSecondary'}
-        isBold
-        style={styles.points}>
-        {formatSignedNumber(points)}
-      </AppText>
-      <AppText variant="footnote" color="textSecondary" style={rowStyles.fill}>
-        {t(textKey)}
-      </AppText>
-    </Row>
-  );
-}
 
 /** The four `scores` of a period, each with every reason for it. */
 export default function ScoreBreakdown({scores}) {
@@ -52,7 +34,11 @@ export default function ScoreBreakdown({scores}) {
             </AppText>
           </Row>
           {scores[axis].reasons.map(reason => (
-            <Reason key={reason.condition} reason={reason} />
+            <ScoreReason
+              key={reason.condition}
+              points={reason.points}
+              text={t(reason.textKey)}
+            />
           ))}
           {scores[axis].reasons.length === 0 && (
             <AppText variant="footnote" color="textSecondary">
@@ -76,6 +62,4 @@ const styles = StyleSheet.create({
   axes: {gap: SPACING.md},
   axis: {gap: SPACING.xs},
   score: {fontVariant: ['tabular-nums']},
-  reason: {alignItems: 'flex-start'},
-  points: {minWidth: 20},
 });

@@ -5,6 +5,7 @@ import CharacterTile, {
   MISSING_VALUE,
 } from '../../../components/chart/character_tile';
 import AppText from '../../../components/text/app_text';
+import {describeStemRole} from '../../../readings/stem_role';
 import {TEXT_VARIANTS} from '../../../theme/typography';
 
 const TILE_SIZE = 32;
@@ -23,21 +24,11 @@ function ColumnText({text, color, lineCount}) {
   );
 }
 
-/** Returns the ten god of the stem of `pillar`, which is null for an unknown hour. */
-export function describeStemRole(t, pillar) {
-  if (!pillar) {
-    return MISSING_VALUE;
-  }
-  return pillar.stemTenGod
-    ? t(`terms.tenGod.${pillar.stemTenGod}`)
-    : t('terms.dayMaster');
-}
-
 /** The stem of `pillar` over its branch and ten god. A null `pillar` shows dashes. */
 export default function StackedPillar({pillar}) {
   const {t} = useTranslation();
   const isEnglish = useLanguage() === 'en';
-  const stemRole = describeStemRole(t, pillar);
+  const stemRole = pillar ? describeStemRole(t, pillar) : MISSING_VALUE;
   const renderCharacter = (character, captionLineCount) => (
     <>
       <CharacterTile character={character} size={TILE_SIZE} />

@@ -1,11 +1,11 @@
-import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import Button from '../../../components/controls/button';
+import useClientActions from '../../../components/hooks/use_client_actions';
 import EmptyState from '../../../components/status/empty_state';
 
-export default function MissingHour({clientId}) {
+export default function MissingHour({client}) {
   const {t} = useTranslation();
-  const navigation = useNavigation();
+  const {editClient} = useClientActions();
   return (
     <EmptyState
       icon="clock"
@@ -13,8 +13,7 @@ export default function MissingHour({clientId}) {
       message={t('trace.missingHour.message')}>
       <Button
         label={t('trace.missingHour.action')}
-        variant="secondary"
-        onPress={() => navigation.navigate('ClientEditor', {clientId})}
+        onPress={() => editClient(client)}
       />
     </EmptyState>
   );

@@ -1,11 +1,10 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import CharacterTile from '../../../components/chart/character_tile';
 import LabeledTile from '../../../components/chart/labeled_tile';
 import TermButton from '../../../components/glossary/term_button';
-import Icon from '../../../components/icon';
 import Row from '../../../components/layout/row';
-import AppText from '../../../components/text/app_text';
+import TileConnector from '../../../components/readings/tile_connector';
 import {
   ELEMENT_LINKS,
   formatPolarityAndElement,
@@ -18,46 +17,24 @@ const DIRECTION_ICONS = {
   incoming: 'arrowLeft',
 };
 
-/** Returns the `{textKey, icon}` between the two stems at `stepId`, or null before they are compared. */
-function getConnector({tenGodGroup, isSamePolarity, tenGod}, stepId) {
+/** Returns the `{label, icon}` between the two stems at `stepId`, or null before they are compared. */
+function describeConnector(t, {tenGodGroup, isSamePolarity, tenGod}, stepId) {
   const {type, direction} = ELEMENT_LINKS[tenGodGroup];
   switch (stepId) {
     case 'elements':
-      return {textKey: `trace.link.${type}`, icon: DIRECTION_ICONS[direction]};
+      return {label: t(`trace.link.${type}`), icon: DIRECTION_ICONS[direction]};
     case 'polarity':
       return isSamePolarity
-        ? {textKey: 'trace.link.same', icon: 'equal'}
-        : {textKey: 'trace.link.opposite', icon: 'arrowLeftRight'};
+        ? {label: t('trace.link.same'), icon: 'equal'}
+        : {label: t('trace.link.opposite'), icon: 'arrowLeftRight'};
     case 'tenGod':
       return {
-        textKey: `terms.tenGod.${tenGod}`,
+        label: t(`terms.tenGod.${tenGod}`),
         icon: DIRECTION_ICONS[direction],
       };
     default:
       return null;
   }
-}
-
-function Connector({derivation, stepId}) {
-  const {t} = useTranslation();
-  const connector = getConnector(derivation, stepId);
-  return (
-    <View style={styles.connector}>
-      {connector && (
-        <>
-          <AppText
-            variant="caption"
-            color="accent"
-            align="center"
-            isBold
-            isCompact>
-            {t(connector.textKey)}
-          </AppText>
-          <Icon name={connector.icon} size={32} color="accent" />
-        </>
-      )}
-    </View>
-  );
 }
 
 function StemButton({stem, label, isSelected, onOpenTerm}) {
@@ -93,7 +70,10 @@ export default function StemPairFigure({trace, stepId, onOpenTerm}) {
       />
       {derivation && (
         <>
-          <Connector derivation={derivation} stepId={stepId} />
+          <TileConnector
+            tileSize={TILE_SIZE}
+            {...describeConnector(t, derivation, stepId)}
+          />
           <StemButton
             stem={stem}
             label={t(`trace.source.${source}.${pillar.position}`)}
@@ -109,10 +89,4 @@ export default function StemPairFigure({trace, stepId, onOpenTerm}) {
 const styles = StyleSheet.create({
   figure: {alignItems: 'flex-start'},
   stem: {flex: 1, maxWidth: 112},
-  connector: {
-    width: 78,
-    minHeight: TILE_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
 });

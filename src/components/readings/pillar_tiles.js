@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useLanguage} from '../../../components/app_context';
-import CharacterTile from '../../../components/chart/character_tile';
-import Row from '../../../components/layout/row';
-import AppText from '../../../components/text/app_text';
+import {useLanguage} from '../app_context';
+import CharacterTile from '../chart/character_tile';
+import Row from '../layout/row';
+import AppText from '../text/app_text';
 
 const TILE_SIZE = 32;
 
