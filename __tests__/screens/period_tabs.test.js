@@ -5,7 +5,6 @@ import {
   launchApp,
   openClient,
   pressButton,
-  pressControl,
 } from '../support/app';
 import {buildClient, buildHistoryEntry} from '../support/builders';
 import {
@@ -219,26 +218,31 @@ describe.each([
   });
 });
 
-it.each([
+describe.each([
   ['1900-01-01', 'Luck period · 己丑 · Direct Wealth', /^2000 · Age 100/],
   ['2027-06-01', 'Luck period · Not yet born', /^2027 · Age 0/],
   ['2100-12-31', 'Luck period · Not yet born', /^2100 · Age 0/],
-])(
-  'opens the four tabs for a birth on %s',
-  async (birthDate, expectedLuckLabel, expectedYearName) => {
-    await openTab('Today', {
-      services: createProServices(),
-      clientFields: {birthDate},
-    });
+])('for a birth on %s', (birthDate, expectedLuckLabel, expectedYearName) => {
+  const clientFields = {birthDate};
+
+  it('names the luck period on Today', async () => {
+    await openTab('Today', {clientFields});
+
     expect(screen.getByLabelText(expectedLuckLabel)).toBeOnTheScreen();
+  });
 
-    await pressControl('tab', 'This week');
-    expect(queryButtons(/Overall/)).toHaveLength(7);
+  it.each([
+    ['This week', 7],
+    ['Monthly', 12],
+  ])('fills %s with %i rows', async (tabName, expectedRowCount) => {
+    await openTab(tabName, {services: createProServices(), clientFields});
 
-    await pressControl('tab', 'Monthly');
-    expect(queryButtons(/Overall/)).toHaveLength(12);
+    expect(queryButtons(/Overall/)).toHaveLength(expectedRowCount);
+  });
 
-    await pressControl('tab', 'Luck');
+  it('opens the timeline at the year nearest to today', async () => {
+    await openTab('Luck', {services: createProServices(), clientFields});
+
     expect(queryButtons(expectedYearName)).toHaveLength(1);
-  },
-);
+  });
+});

@@ -18,11 +18,12 @@ export default function PeriodSummary({
     <Row gap="md">
       <PillarTiles pillar={pillar} />
       <View style={styles.text}>
-        <Row gap="xs" justify="space-between" canWrap>
+        <Row gap={null} justify="space-between" canWrap>
           <AppText
             variant="footnote"
             color={isCurrent ? 'accent' : 'text'}
-            isBold>
+            isBold
+            style={styles.title}>
             {title}
           </AppText>
           <Row gap="xs">
@@ -36,4 +37,7 @@ export default function PeriodSummary({
   );
 }
 
-const styles = StyleSheet.create({text: {flex: 1, gap: 2}});
+const styles = StyleSheet.create({
+  text: {flex: 1, gap: 2},
+  title: {flexShrink: 1},
+});

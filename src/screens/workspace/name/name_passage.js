@@ -1,4 +1,5 @@
 import {StyleSheet, View} from 'react-native';
+import {rowStyles} from '../../../components/cells/row_styles';
 import Row from '../../../components/layout/row';
 import AppText from '../../../components/text/app_text';
 import {SPACING} from '../../../theme/metrics';
@@ -8,8 +9,12 @@ export default function NamePassage({title, badge, text, children}) {
   return (
     <View accessible style={styles.passage}>
       <Row>
-        <Row canWrap style={styles.title}>
-          <AppText variant="footnote" color="textSecondary" isBold>
+        <Row canWrap style={rowStyles.fill}>
+          <AppText
+            variant="footnote"
+            color="textSecondary"
+            isBold
+            style={styles.title}>
             {title}
           </AppText>
           {children}
@@ -23,5 +28,5 @@ export default function NamePassage({title, badge, text, children}) {
 
 const styles = StyleSheet.create({
   passage: {gap: SPACING.xs},
-  title: {flex: 1},
+  title: {flexShrink: 1},
 });

@@ -115,7 +115,7 @@ function CrossCheckCard({grids, crossCheck: {headline, basis, checks}}) {
     <Card>
       <SectionHeading title={t('name.crossCheck.title')} note={basis} />
       <View style={styles.headline}>
-        <AppText isSerif>{headline}</AppText>
+        <AppText isBold>{headline}</AppText>
         <AppText variant="caption" color="textSecondary">
           {t('name.crossCheck.note')}
         </AppText>

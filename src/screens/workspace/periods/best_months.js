@@ -28,11 +28,12 @@ function BestMonth({axis, month}) {
       role="group"
       aria-label={joinParts(t, [title, start])}
       style={styles.card}>
-      <Row gap="xs">
+      <Row gap="xs" justify="center" canWrap>
         <Icon name={axis} size={14} />
         <AppText
           variant="caption"
           color="textSecondary"
+          align="center"
           isCompact
           style={styles.title}>
           {title}

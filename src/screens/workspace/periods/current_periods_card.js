@@ -66,6 +66,6 @@ export default function CurrentPeriodsCard({chart, today, termEntry}) {
 }
 
 const styles = StyleSheet.create({
-  card: {flexDirection: 'row', gap: 0, paddingHorizontal: SPACING.sm},
+  card: {flexDirection: 'row', gap: SPACING.sm, paddingHorizontal: SPACING.sm},
   period: {flex: 1, alignItems: 'center', gap: 2},
 });

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, View, useWindowDimensions} from 'react-native';
 import {useLanguage} from '../../../components/app_context';
 import ExpandableRow from '../../../components/cells/expandable_row';
 import {rowStyles} from '../../../components/cells/row_styles';
@@ -13,12 +13,19 @@ import {
   describePassages,
   describePeriodPillar,
 } from '../../../readings/period_text';
+import {COMPACT_MAX_FONT_SCALE} from '../../../theme/typography';
 import PeriodBadges from './period_badges';
+
+const AGE_RANGE_WIDTH = 72;
 
 /** One element of buildLuckReadings, which opens to its text. */
 export default function LuckRow({reading}) {
   const {t} = useTranslation();
   const language = useLanguage();
+  const fontScale = Math.min(
+    useWindowDimensions().fontScale,
+    COMPACT_MAX_FONT_SCALE,
+  );
   const {pillar, isCurrent} = reading;
   const isBeforeStart = reading.number === 0;
   const ageRange = describeAgeRange(t, reading);
@@ -32,7 +39,7 @@ export default function LuckRow({reading}) {
         color={isCurrent ? 'accent' : 'text'}
         isBold={isCurrent}
         isCompact
-        style={styles.ageRange}>
+        style={{width: AGE_RANGE_WIDTH * fontScale}}>
         {ageRange}
       </AppText>
       <PillarTiles pillar={pillar} />
@@ -78,7 +85,6 @@ export default function LuckRow({reading}) {
 }
 
 const styles = StyleSheet.create({
-  ageRange: {width: 72},
   names: {maxWidth: '100%'},
   inlineNames: {flexDirection: 'row', gap: 6},
 });

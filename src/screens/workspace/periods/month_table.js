@@ -68,7 +68,11 @@ function MonthRow({month, isCurrent}) {
           <PillarCaption pillar={pillar} />
         </>
       }
-      renderAxis={axis => <ScoreMeter score={scores[axis].score} />}
+      renderAxis={axis => (
+        <View style={styles.meter}>
+          <ScoreMeter score={scores[axis].score} />
+        </View>
+      )}
     />
   );
 
@@ -134,7 +138,8 @@ const styles = StyleSheet.create({
     paddingRight: DENSE_END_INSET,
     paddingVertical: SPACING.sm,
   },
-  date: {flex: 1.5},
+  date: {flex: 1.6},
   pillar: {width: 56, alignItems: 'center'},
-  axis: {flex: 1, alignItems: 'center', paddingHorizontal: SPACING.xs},
+  axis: {flex: 1, alignItems: 'center'},
+  meter: {width: '82%', alignItems: 'center'},
 });
