@@ -11,19 +11,21 @@ import {
   createBrowserDocumentPicker,
   createBrowserShareSheet,
 } from './services/browser_transfers';
+import BrowserDialog from './services/BrowserDialog';
 import BrowserFileSystem from './services/BrowserFileSystem';
 import BrowserImagePicker from './services/BrowserImagePicker';
 import BrowserLifecycle from './services/BrowserLifecycle';
 import BrowserPdfRenderer from './services/BrowserPdfRenderer';
+import BrowserToast from './services/BrowserToast';
 import {createPreviewClock} from './services/clock';
 import FaultyStorage from './services/FaultyStorage';
 import MemoryZipArchive from './services/MemoryZipArchive';
-import Overlays, {dialog, toast} from './services/overlays';
 import Blur from './views/blur';
 import ContextMenu from './views/context_menu';
 import DateTimePicker from './views/date_time_picker';
 import {suppressClicksAfterDrags} from './views/drag_gestures';
 import OptionPicker from './views/option_picker';
+import Overlays from './views/overlays';
 import Pager from './views/pager';
 import PdfView from './views/pdf_view';
 import './preview.css';
@@ -43,7 +45,7 @@ const services = {
   // React already logs a rendering error to the browser console.
   crashReporter: {setAnonymousId: noop, reportError: noop},
   createUuid,
-  dialog,
+  dialog: new BrowserDialog(),
   documentPicker: createBrowserDocumentPicker(fileSystem),
   fileSystem,
   getDeviceLocale: () => parameters.get('language') ?? navigator.language,
@@ -53,7 +55,7 @@ const services = {
   random: Math.random,
   shareSheet: createBrowserShareSheet(fileSystem),
   storage: new FaultyStorage(createAsyncStorage('yohashira')),
-  toast,
+  toast: new BrowserToast(),
   zipArchive: new MemoryZipArchive(fileSystem),
 };
 
@@ -70,7 +72,7 @@ function PreviewApp() {
   return (
     <>
       <App services={services} nativeComponents={nativeComponents} />
-      <Overlays />
+      <Overlays dialog={services.dialog} toast={services.toast} />
     </>
   );
 }

@@ -3,7 +3,7 @@ import Encoding from 'encoding-japanese';
 import {SAMPLE_SHEET} from '../dev/samples/client_sheet';
 import {openCsvImport, pickCsvFile} from './support/csv';
 import {expect, test} from './support/fixtures';
-import {pressRow} from './support/rows';
+import {getRow} from './support/rows';
 
 test('a CP932 list imports, and its export holds only duplicates', async ({
   app,
@@ -26,9 +26,9 @@ test('a CP932 list imports, and its export holds only duplicates', async ({
   await app.load({billing: 'pro'});
   await expect(app.getClientRow('髙木 早苗')).toBeVisible();
   await app.selectTab('settings.title');
-  const download = page.waitForEvent('download');
-  await pressRow(app, 'csv.export.title');
-  const exportedBytes = await readFile(await (await download).path());
+  const exportedBytes = await readFile(
+    await app.downloadFile(getRow(app, 'csv.export.title')),
+  );
   await openCsvImport(app);
   await pickCsvFile(app, exportedBytes);
 

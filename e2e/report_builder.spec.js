@@ -17,11 +17,11 @@ const UNCHECKED_SECTIONS = [
   'name',
 ];
 
-/** Reads the downloaded file in `page`, because unpdf does not load on Node 20. */
-async function readPdf(page, download) {
+/** Reads the file at `path` in `page`, because unpdf does not load on Node 20. */
+async function readPdf(page, path) {
   return page.evaluate(
     async base64 => (await import('/pdf_reader.js')).describePdf(base64),
-    await readFile(await download.path(), 'base64'),
+    await readFile(path, 'base64'),
   );
 }
 
@@ -41,12 +41,10 @@ test('exports an A4 PDF with the header and only the chosen sections', async ({
   await app.pressButton('common.back');
   await toggleSections(app, [...UNCHECKED_SECTIONS, 'notes']);
 
-  const download = page.waitForEvent('download');
-  await app.pressButton('reportBuilder.export.pdf');
-  const {sizeMillimetres, text, imageCount} = await readPdf(
-    page,
-    await download,
+  const pdfPath = await app.downloadFile(
+    app.getControl('button', 'reportBuilder.export.pdf'),
   );
+  const {sizeMillimetres, text, imageCount} = await readPdf(page, pdfPath);
 
   expect(sizeMillimetres).toEqual([210, 297]);
   expect(imageCount).toBe(1);

@@ -30,6 +30,24 @@ export default class PreviewApp {
     return this.getControl('button', key).click();
   }
 
+  /** Presses the button `key` and picks `file`: a path, or `{name, mimeType, buffer}`. */
+  async chooseFile(key, file) {
+    const [fileChooser] = await Promise.all([
+      this.page.waitForEvent('filechooser'),
+      this.pressButton(key),
+    ]);
+    await fileChooser.setFiles(file);
+  }
+
+  /** Clicks `control`, and resolves to the path of the file that it downloads. */
+  async downloadFile(control) {
+    const [download] = await Promise.all([
+      this.page.waitForEvent('download'),
+      control.click(),
+    ]);
+    return download.path();
+  }
+
   /** Selects a bottom tab or a workspace tab by the text of `key`. */
   selectTab(key) {
     return this.page

@@ -6,17 +6,12 @@ export async function openBackup(app) {
 }
 
 /** Resolves to the path of the downloaded zip. */
-export async function exportBackup(app) {
-  const download = app.page.waitForEvent('download');
-  await app.pressButton('backup.export.action');
-  return (await download).path();
+export function exportBackup(app) {
+  return app.downloadFile(app.getControl('button', 'backup.export.action'));
 }
 
-/** `file` is a path, or `{name, mimeType, buffer}`. */
-export async function chooseBackupFile(app, file) {
-  const fileChooser = app.page.waitForEvent('filechooser');
-  await app.pressButton('backup.restore.action');
-  await (await fileChooser).setFiles(file);
+export function chooseBackupFile(app, file) {
+  return app.chooseFile('backup.restore.action', file);
 }
 
 export async function confirmRestore(app) {

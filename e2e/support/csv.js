@@ -11,9 +11,9 @@ export async function pickCsvFile(
   content,
   {name = '顧客名簿.csv', buttonKey = 'csv.file.choose'} = {},
 ) {
-  const fileChooser = app.page.waitForEvent('filechooser');
-  await app.pressButton(buttonKey);
-  await (
-    await fileChooser
-  ).setFiles({name, mimeType: 'text/csv', buffer: Buffer.from(content)});
+  await app.chooseFile(buttonKey, {
+    name,
+    mimeType: 'text/csv',
+    buffer: Buffer.from(content),
+  });
 }

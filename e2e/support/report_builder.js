@@ -8,9 +8,7 @@ export async function openReportBuilder(app, clientName = '沢田') {
 /** Sets `businessName` and a logo on the open Branding screen. */
 export async function fillBranding(app, businessName) {
   await app.getControl('textbox', 'branding.businessName').fill(businessName);
-  const fileChooser = app.page.waitForEvent('filechooser');
-  await app.pressButton('branding.logo.pick');
-  await (await fileChooser).setFiles(LOGO_PATH);
+  await app.chooseFile('branding.logo.pick', LOGO_PATH);
   await app.getControl('button', 'branding.logo.remove').waitFor();
 }
 
