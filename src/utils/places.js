@@ -26,6 +26,10 @@ export function listMunicipalities(prefectureCode) {
   return places.filter(place => isMunicipalityOf(place.code, prefectureCode));
 }
 
+export function listAllMunicipalities() {
+  return places.filter(place => !isPrefectureCode(place.code));
+}
+
 /** Returns the municipality's longitude when one is chosen, otherwise the prefecture's. */
 export function getLongitude({prefectureCode, municipalityCode}) {
   return getPlace(municipalityCode ?? prefectureCode).longitude;

@@ -1,73 +1,36 @@
+import {normalizePlaceCell} from './place_cells';
 import {matchMunicipalities, matchPrefecture} from './place_index';
-import {isUnknownCell} from './value_cells';
 
 const COUNTY_PATTERN = /^(.{1,5}?郡|[a-z]+-gun)[\s,]*/i;
 const MUNICIPALITY_PATTERN = /[市区町村]|-(shi|ku|cho|machi|mura|son)\b/i;
 const CITY_NAME_PATTERN = /[市区]$/;
-const COUNTRY_AND_POSTCODE_PATTERN =
-  /^(日本国?([\s,、]+|$))?(〒?\s*[\d０-９]{3}[-－ー]?[\d０-９]{4}\s*)?/;
-const PARENTHESIS_PATTERN = /^([^(（]+)[(（]([^)）]+)[)）]$/;
+const CITY_WORD_PATTERN = /^(city|shi)(\s|,|$)/i;
 // A misspelled or former prefecture, such as 大阪県 or 東京府.
 const PREFECTURE_PATTERN = /^[^郡市区町村]{2,3}[県府](?![郡市町村])/;
 const FOREIGN_PLACE_PATTERN =
   /^(海外|中国|台湾|韓国|北?朝鮮|満[州洲]|米国|英国|[ァ-ヺ][ァ-ヺー])/;
+// These have the form of an abolished Japanese city, so only a list tells them apart.
+const FOREIGN_CITY_PATTERN =
+  /^(.{2,3}(省|特別市|広域市)|香港|(台[北中南東]|新[北竹京]|高雄|桃園|基隆|嘉義|花蓮|[北南]京|上海|天津|重慶|大連|旅順|瀋陽|奉天|長春|吉林|哈爾[浜濱]|青島|[蘇杭広福光]州|武漢|西安|成都|深圳|厦門|釜山|仁川|大邱|蔚山|京城|平壌)市)/;
 
-function isPrefectureName(text) {
-  const {places, remainder} = matchPrefecture(text);
-  return places.length > 0 && remainder === '';
+/** Returns the city or ward among `places`, which share a name, when it is the only one. */
+function findSoleCity(places) {
+  const cities = places.filter(({name}) => CITY_NAME_PATTERN.test(name));
+  // 横浜 means 横浜市 rather than 横浜町, but a ward has no such precedence over a town.
+  const isCertain =
+    cities.length === 1 &&
+    (places.length === 1 || cities[0].name.endsWith('市'));
+  return isCertain ? cities[0] : null;
 }
 
-/** Rewrites both 軽井沢町（長野県） and 長野県（軽井沢町） as 長野県 軽井沢町. */
-function unwrapParenthesis(text) {
-  const match = text.match(PARENTHESIS_PATTERN);
-  if (!match) {
-    return text;
-  }
-  const [outer, inner] = match.slice(1).map(part => part.trim());
-  if (isPrefectureName(outer)) {
-    return `${outer} ${inner}`;
-  }
-  const lacksPrefecture = matchPrefecture(outer).places.length === 0;
-  return lacksPrefecture && isPrefectureName(inner)
-    ? `${inner} ${outer}`
-    : text;
-}
-
-/** Reorders "Yokohama, Kanagawa" so that the prefecture comes first. */
-function toJapaneseOrder(text) {
-  if (!text.includes(',')) {
-    return text;
-  }
-  const parts = text.replace(/,\s*japan$/i, '').split(/,\s*/);
-  return isPrefectureName(parts[parts.length - 1])
-    ? parts.reverse().join(' ')
-    : text;
-}
-
-function normalizePlaceCell(cell) {
-  return isUnknownCell(cell)
-    ? ''
-    : unwrapParenthesis(
-        toJapaneseOrder(cell.replace(COUNTRY_AND_POSTCODE_PATTERN, '')),
-      );
-}
-
-/** Returns the `prefectureCode` that `text` names or implies, or null, and the `localText` within it. */
-function splitPrefecture(text) {
-  const {places, remainder} = matchPrefecture(text);
-  if (places.length > 0) {
-    // "Fukuoka City" names the capital of the prefecture Fukuoka.
-    const localText = /^(city|shi)(\s|,|$)/i.test(remainder) ? text : remainder;
-    return {prefectureCode: places[0].code, localText};
-  }
-  // Only a city implies its prefecture: many abolished towns have a namesake elsewhere.
-  const cities = matchMunicipalities(text, null).places;
-  const isImplied =
-    cities.length === 1 && CITY_NAME_PATTERN.test(cities[0].name);
-  return {
-    prefectureCode: isImplied ? cities[0].prefectureCode : null,
-    localText: text,
-  };
+/** Returns whether `text`, which names no prefecture, can be a current or abolished municipality. */
+function canBeMunicipality(text) {
+  return (
+    MUNICIPALITY_PATTERN.test(text) &&
+    !PREFECTURE_PATTERN.test(text) &&
+    !FOREIGN_PLACE_PATTERN.test(text) &&
+    !FOREIGN_CITY_PATTERN.test(text)
+  );
 }
 
 function findMunicipalities(text, prefectureCode) {
@@ -116,6 +79,29 @@ function resolveInDefaultPrefecture(prefectureCode, localText) {
     : birthplace;
 }
 
+function resolveWithoutPrefecture(texts, defaultPrefectureCode) {
+  const text = texts.join(' ');
+  const {places} = matchMunicipalities(text, null);
+  // Only a city implies its prefecture: many abolished towns have a namesake elsewhere.
+  const city = findSoleCity(places);
+  if (city) {
+    const hasLocalNamesake = places.some(
+      place => place !== city && place.prefectureCode === defaultPrefectureCode,
+    );
+    return hasLocalNamesake
+      ? {errorKey: 'csv.cellErrors.ambiguousMunicipality'}
+      : resolveMunicipality(city.prefectureCode, text);
+  }
+  const isUnlisted = text !== '' && places.length === 0;
+  if (isUnlisted && !canBeMunicipality(texts[0])) {
+    return {errorKey: 'csv.cellErrors.unknownPrefecture'};
+  }
+  return {
+    lacksPrefecture: true,
+    ...resolveInDefaultPrefecture(defaultPrefectureCode, text),
+  };
+}
+
 /**
  * Resolves a birthplace written across two cells. `defaultPrefectureCode`, which may be null,
  * applies when they name no prefecture, and the result then has `lacksPrefecture`.
@@ -128,22 +114,15 @@ export function parseBirthplace(
   municipalityCell,
   defaultPrefectureCode,
 ) {
-  const prefectureText = normalizePlaceCell(prefectureCell);
-  const text =
-    `${prefectureText} ${normalizePlaceCell(municipalityCell)}`.trim();
-  const {prefectureCode, localText} = splitPrefecture(text);
-  if (prefectureCode) {
-    return resolveInStatedPrefecture(prefectureCode, localText);
+  const texts = [prefectureCell, municipalityCell]
+    .map(normalizePlaceCell)
+    .filter(Boolean);
+  const text = texts.join(' ');
+  const {places, remainder} = matchPrefecture(text);
+  if (places.length === 0) {
+    return resolveWithoutPrefecture(texts, defaultPrefectureCode);
   }
-  if (
-    (prefectureText && !MUNICIPALITY_PATTERN.test(prefectureText)) ||
-    PREFECTURE_PATTERN.test(text) ||
-    FOREIGN_PLACE_PATTERN.test(text)
-  ) {
-    return {errorKey: 'csv.cellErrors.unknownPrefecture'};
-  }
-  return {
-    lacksPrefecture: true,
-    ...resolveInDefaultPrefecture(defaultPrefectureCode, localText),
-  };
+  // "Fukuoka City" names the capital of the prefecture Fukuoka.
+  const localText = CITY_WORD_PATTERN.test(remainder) ? text : remainder;
+  return resolveInStatedPrefecture(places[0].code, localText);
 }

@@ -1,6 +1,10 @@
 import {memoize} from 'es-toolkit/function/memoize';
 import {once} from 'es-toolkit/function/once';
-import {listMunicipalities, listPrefectures} from '../../utils/places';
+import {
+  listAllMunicipalities,
+  listMunicipalities,
+  listPrefectures,
+} from '../../utils/places';
 import {foldText} from '../../utils/text_folding';
 
 const MAX_PLACE_NAME_LENGTH = 40;
@@ -67,7 +71,7 @@ const getMunicipalityIndex = memoize(prefectureCode =>
   buildIndex(
     prefectureCode
       ? listMunicipalities(prefectureCode)
-      : listPrefectures().flatMap(({code}) => listMunicipalities(code)),
+      : listAllMunicipalities(),
     listMunicipalitySpellings,
   ),
 );
@@ -93,6 +97,10 @@ function matchLongestPrefix({names, abbreviations}, suffixes, text) {
   return {places: [], remainder: text};
 }
 
+function isWardOf(place, city) {
+  return place.name !== city.name && place.name.startsWith(city.name);
+}
+
 /** Returns `{places, remainder}`: the prefecture that `text` starts with, if any, and the rest. */
 export function matchPrefecture(text) {
   return matchLongestPrefix(getPrefectureIndex(), PREFECTURE_SUFFIXES, text);
@@ -109,12 +117,8 @@ export function matchMunicipalities(text, prefectureCode) {
     text,
   );
   // 川崎 names both 川崎市 and its ward 川崎区, and the city is true of either.
-  const isOneCity = places.every(
-    place => place === places[0] || isWardOf(place, places[0]),
-  );
-  return {places: isOneCity ? places.slice(0, 1) : places, remainder};
-}
-
-function isWardOf(place, city) {
-  return place.name !== city.name && place.name.startsWith(city.name);
+  return {
+    places: places.filter(place => !places.some(city => isWardOf(place, city))),
+    remainder,
+  };
 }
