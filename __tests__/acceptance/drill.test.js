@@ -1,13 +1,10 @@
 import {screen} from '@testing-library/react-native';
-import {launchApp, pressButton, pressControl} from '../support/app';
-import {answerTenGodQuestion} from '../support/drill';
-import {selectBottomTab} from '../support/platform';
+import {launchApp, pressButton} from '../support/app';
+import {answerTenGodQuestion, openTenGodDrill} from '../support/drill';
 
 it('check 12: three right answers out of four give 75% and a streak of 1', async () => {
   await launchApp();
-  await selectBottomTab('Learn');
-  await pressButton(/^Drill/);
-  await pressControl('radio', 'Ten gods');
+  await openTenGodDrill();
 
   for (const isCorrect of [true, false, true, true]) {
     await answerTenGodQuestion({isCorrect});

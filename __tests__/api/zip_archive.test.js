@@ -17,14 +17,17 @@ it('extracts only the named entry', async () => {
 it.each([
   ['ios', '/output/b\\database.json'],
   ['android', '/output/b/database.json'],
-])('on %s, finds an entry with a backslash at %s', async (system, expected) => {
-  jest.replaceProperty(Platform, 'OS', system);
+])(
+  'on %s, finds an entry with a backslash at %s',
+  async (platform, expected) => {
+    jest.replaceProperty(Platform, 'OS', platform);
 
-  expect(
-    await new ZipArchive().extractEntry(
-      '/a.zip',
-      'b\\database.json',
-      '/output',
-    ),
-  ).toBe(expected);
-});
+    expect(
+      await new ZipArchive().extractEntry(
+        '/a.zip',
+        'b\\database.json',
+        '/output',
+      ),
+    ).toBe(expected);
+  },
+);

@@ -1,12 +1,13 @@
 import {findBoundaryNotices} from '../../src/bazi/boundary_notices';
-import {calculateChart} from '../../src/bazi/chart';
-import {buildBirthInput} from '../support/builders';
-import {formatPillars} from '../support/pillars';
+import {buildChart, formatPillars} from '../support/charts';
 
 function listNotices(birthDate, birthTime) {
-  const chart = calculateChart(buildBirthInput({birthDate, birthTime}), {
-    timeCorrection: 'none',
-  });
+  const chart = buildChart(
+    {birthDate, birthTime},
+    {
+      timeCorrection: 'none',
+    },
+  );
   return findBoundaryNotices(chart).map(({type, otherPillars}) => [
     type,
     formatPillars(otherPillars),

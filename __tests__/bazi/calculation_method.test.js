@@ -1,7 +1,11 @@
-import {calculateChart, listPillars} from '../../src/bazi/chart';
+import {calculateChart} from '../../src/bazi/chart';
 import {calculateLuck} from '../../src/bazi/luck';
 import {buildBirthInput} from '../support/builders';
-import {formatPillars} from '../support/pillars';
+import {
+  buildChart,
+  formatActiveHiddenStems,
+  formatPillars,
+} from '../support/charts';
 
 // At 130.4°E on this date, the longitude gives −18.4 minutes and the equation of time +3.6.
 it.each([
@@ -12,9 +16,12 @@ it.each([
 ])(
   'with timeCorrection %s, reads %s as %s',
   (timeCorrection, birthTime, expected) => {
-    const chart = calculateChart(buildBirthInput({birthTime}), {
-      timeCorrection,
-    });
+    const chart = buildChart(
+      {birthTime},
+      {
+        timeCorrection,
+      },
+    );
 
     expect(formatPillars(chart.pillars)).toBe(expected);
   },
@@ -52,15 +59,14 @@ it.each([
 ])(
   'with hiddenStemTable %s, selects the hidden stems %s',
   (hiddenStemTable, expected) => {
-    const chart = calculateChart(buildBirthInput({birthDate: '1988-05-11'}), {
-      hiddenStemTable,
-    });
+    const chart = buildChart(
+      {birthDate: '1988-05-11'},
+      {
+        hiddenStemTable,
+      },
+    );
 
-    expect(
-      listPillars(chart)
-        .map(pillar => pillar.activeHiddenStem)
-        .join(''),
-    ).toBe(expected);
+    expect(formatActiveHiddenStems(chart)).toBe(expected);
   },
 );
 
@@ -73,7 +79,7 @@ it.each([
   'with luckRounding %s, starts luck at the ages %j',
   (luckRounding, expected) => {
     const charts = ['1988-05-06', '1988-05-15', '1988-05-17'].map(birthDate =>
-      calculateChart(buildBirthInput({birthDate}), {luckRounding}),
+      buildChart({birthDate}, {luckRounding}),
     );
 
     expect(charts.map(chart => calculateLuck(chart).startAge)).toEqual(

@@ -1,19 +1,17 @@
 import {eqtime, julian, planetposition, solar} from 'astronomia';
 import earthSeries from 'astronomia/data/vsop87Bearth';
 import {Solar} from 'lunar-javascript';
-import {buildSeededBirths} from '../../dev/samples/births';
-import {calculateChart} from '../../src/bazi/chart';
 import {calculateEquationOfTime} from '../../src/bazi/equation_of_time';
 import {LIFE_STAGES} from '../../src/bazi/life_stages';
 import {TEN_GODS} from '../../src/bazi/ten_gods';
 import solarTerms from '../../src/data/solar_terms.json';
 import {MS_PER_HOUR, MS_PER_MINUTE} from '../../src/utils/dates';
 import {floorMod} from '../../src/utils/math';
-import {formatPillars} from '../support/pillars';
+import {buildSeededCharts, formatPillars} from '../support/charts';
 
 const DEGREES_PER_RADIAN = 180 / Math.PI;
 const earth = new planetposition.Planet(earthSeries);
-const charts = buildSeededBirths(2000).map(birth => calculateChart(birth));
+const charts = buildSeededCharts(2000);
 
 describe('astronomia', () => {
   const toEphemerisDay = instantUtc => julian.DateToJDE(new Date(instantUtc));

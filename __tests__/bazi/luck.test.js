@@ -1,10 +1,9 @@
 import {calculateChart} from '../../src/bazi/chart';
 import {calculateLuck, findLuckPeriod} from '../../src/bazi/luck';
-import {buildBirthInput} from '../support/builders';
-import {formatPillars} from '../support/pillars';
+import {buildChart, formatPillars} from '../support/charts';
 import {WORKED_EXAMPLES} from '../support/worked_examples';
 
-const chart = calculateChart(buildBirthInput());
+const chart = buildChart();
 
 it.each(WORKED_EXAMPLES)(
   'gives the direction and start age for $title',

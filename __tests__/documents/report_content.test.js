@@ -2,7 +2,7 @@ import {buildSeededBirths} from '../../dev/samples/births';
 import {REPORT_SECTIONS} from '../../src/documents/report/model';
 import {TOPIC_IDS} from '../../src/readings/topics';
 import {buildClient, buildNote, buildPartner} from '../support/builders';
-import {READING_CASES} from '../support/pair_readings';
+import {READING_CASES} from '../support/reading_text';
 import {listTextNodes, renderReport} from '../support/report_output';
 
 // A text key, a placeholder or a missing value.

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import {renderReportHtml} from '../../src/documents/report/html';
 import {buildClient, buildNote, buildPartner} from '../support/builders';
-import {READING_CASES} from '../support/pair_readings';
+import {READING_CASES} from '../support/reading_text';
 import {buildReportInput} from '../support/report_input';
 import {listTags, listTextNodes, renderReport} from '../support/report_output';
 

@@ -3,7 +3,6 @@ import {cloneDeep} from 'es-toolkit/object/cloneDeep';
 import {attempt} from 'es-toolkit/util/attempt';
 import fc from 'fast-check';
 import * as v from 'valibot';
-import {calculateChart, getBirthInput} from '../../src/bazi/chart';
 import i18n from '../../src/locales/i18n';
 import {ClientFieldsSchema} from '../../src/storage/schemas/client';
 import {DateSchema} from '../../src/storage/schemas/fields';
@@ -14,7 +13,6 @@ import {
   buildSettings,
   buildZip,
   pickBackup,
-  runToCompletion,
 } from '../support/backup';
 import {
   buildClient,
@@ -23,9 +21,9 @@ import {
   buildNote,
   buildPartner,
 } from '../support/builders';
+import {buildClientChart} from '../support/charts';
 import {parseClientRows} from '../support/csv';
-import {createProServices} from '../support/services';
-import {launchStore} from '../support/store';
+import {launchProStore, runToCompletion} from '../support/store';
 import {
   createMutatedBytesArbitrary,
   createMutatedTextArbitrary,
@@ -85,7 +83,7 @@ describe('each row of a mutated CSV file has a chart or a message', () => {
         expect(value).toEqual(expect.any(String));
       }
       if (errors.length === 0) {
-        calculateChart(getBirthInput(v.parse(ClientFieldsSchema, fields)));
+        buildClientChart(v.parse(ClientFieldsSchema, fields));
       }
     }
   }
@@ -166,9 +164,7 @@ describe('a mutated backup is restored in full or refused with a message', () =>
 
   async function verifyBackup(zipBytes) {
     jest.clearAllTimers();
-    const {store, services} = await launchStore({
-      services: createProServices(),
-    });
+    const {store, services} = await launchProStore();
     const {status, reason} = await pickBackup({store, services}, zipBytes);
     if (status === 'failed') {
       // The reason of an unexpected exception.

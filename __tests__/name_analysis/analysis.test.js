@@ -1,13 +1,12 @@
 import {range} from 'es-toolkit/math/range';
-import {calculateChart} from '../../src/bazi/chart';
 import kanjiForms from '../../src/data/kanji_forms.json';
 import {analyzeName} from '../../src/name_analysis/analysis';
 import {splitName} from '../../src/name_analysis/characters';
 import {getCustomaryStrokes} from '../../src/name_analysis/customary_strokes';
 import {getDictionaryStrokes} from '../../src/name_analysis/kanji';
-import {buildBirthInput} from '../support/builders';
+import {buildChart} from '../support/charts';
 
-const chart = calculateChart(buildBirthInput());
+const chart = buildChart();
 
 function analyzeFullName(fullName, {overrides, form} = {}) {
   const [familyName, givenName] = fullName.split(' ');

@@ -1,4 +1,3 @@
-import {calculateChart, getBirthInput} from '../../src/bazi/chart';
 import {RELATION_TYPES} from '../../src/bazi/relations';
 import i18n from '../../src/locales/i18n';
 import {
@@ -11,18 +10,15 @@ import {
   readCompatibility,
 } from '../../src/readings/compatibility';
 import {buildClient, buildPartner} from '../support/builders';
-import {
-  READING_CASES,
-  buildSeededCharts,
-  listUnresolvedTexts,
-} from '../support/pair_readings';
+import {buildClientChart, buildSeededCharts} from '../support/charts';
+import {READING_CASES, listUnresolvedTexts} from '../support/reading_text';
 
 const NAMES = ['沢田', '髙橋'];
-const chart = calculateChart(getBirthInput(buildClient()));
-const partnerChart = calculateChart(getBirthInput(buildPartner()));
+const chart = buildClientChart(buildClient());
+const partnerChart = buildClientChart(buildPartner());
 
-function buildSeededPairs(hasBirthTime) {
-  const charts = buildSeededCharts(hasBirthTime);
+function buildSeededPairs(hasBirthTime = true) {
+  const charts = buildSeededCharts(1000, {hasBirthTime});
   return charts.map((firstChart, index) => [firstChart, charts.at(index - 1)]);
 }
 
@@ -129,7 +125,7 @@ it('states the basis of equal day masters once', () => {
 });
 
 it('never repeats a passage within a summary', () => {
-  const keyLists = buildSeededPairs(true).map(pair =>
+  const keyLists = buildSeededPairs().map(pair =>
     listTextKeys(readCompatibility(...pair)),
   );
 
@@ -139,7 +135,7 @@ it('never repeats a passage within a summary', () => {
 });
 
 it('selects the same passages from either side', () => {
-  for (const [first, second] of buildSeededPairs(true)) {
+  for (const [first, second] of buildSeededPairs()) {
     expect(listTextKeys(readCompatibility(first, second)).sort()).toEqual(
       listTextKeys(readCompatibility(second, first)).sort(),
     );
@@ -147,10 +143,11 @@ it('selects the same passages from either side', () => {
 });
 
 it('lists no relation of an unknown hour', () => {
-  const positions = buildSeededCharts(false).flatMap(threePillarChart =>
-    listPairRelations(threePillarChart, chart, RELATION_TYPES).map(
-      relation => relation.positions[0],
-    ),
+  const positions = buildSeededCharts(1000, {hasBirthTime: false}).flatMap(
+    threePillarChart =>
+      listPairRelations(threePillarChart, chart, RELATION_TYPES).map(
+        relation => relation.positions[0],
+      ),
   );
 
   expect(new Set(positions)).toEqual(new Set(['year', 'month', 'day']));

@@ -1,19 +1,23 @@
 import {calculateChart} from '../../src/bazi/chart';
-import {findBondYears, readMarriage} from '../../src/readings/marriage';
-import {buildBirthInput} from '../support/builders';
+import {readMarriage} from '../../src/readings/marriage';
+import {buildChart} from '../support/charts';
 
 const TODAY = '2027-01-08';
-const chart = calculateChart(buildBirthInput());
+const chart = buildChart();
 
-describe('findBondYears', () => {
+function listBondYears(firstYear) {
+  return readMarriage(chart, `${firstYear}-01-08`).bondYears;
+}
+
+describe('the search for bond years', () => {
   it('finds the years with 3 points or more among 30', () => {
-    expect(findBondYears(chart, 2027).map(({year}) => year)).toEqual([
+    expect(listBondYears(2027).map(({year}) => year)).toEqual([
       2027, 2037, 2039, 2048, 2049,
     ]);
   });
 
-  it('keeps every rule that fires as a reason', () => {
-    expect(findBondYears(chart, 2027)[0].reasons).toEqual([
+  it('keeps every matching rule as a reason', () => {
+    expect(listBondYears(2027)[0].reasons).toEqual([
       {type: 'spouseStarBranch', characters: ['未'], points: 1},
       {type: 'stemCombination', characters: ['丁', '壬'], points: 2},
     ]);
@@ -25,18 +29,18 @@ describe('findBondYears', () => {
   ])(
     'from %i includes the thirtieth year, %i, and no later one',
     (firstYear, expected) => {
-      expect(findBondYears(chart, firstYear).at(-1).year).toBe(expected);
+      expect(listBondYears(firstYear).at(-1).year).toBe(expected);
     },
   );
 
   it('gives the age reached in each year', () => {
-    expect(findBondYears(chart, 2027).map(({age}) => age)).toEqual([
+    expect(listBondYears(2027).map(({age}) => age)).toEqual([
       39, 49, 51, 60, 61,
     ]);
   });
 
   it('marks a void year', () => {
-    expect(findBondYears(chart, 2018)[0]).toMatchObject({
+    expect(listBondYears(2018)[0]).toMatchObject({
       year: 2018,
       branch: '戌',
       isVoid: true,
@@ -49,10 +53,7 @@ describe('readMarriage', () => {
     ['female', ['friend', 'high', 'year']],
     ['male', ['friend', 'high', 'month']],
   ])('reads the spouse star of a %s client', (sex, expected) => {
-    const {profile} = readMarriage(
-      calculateChart(buildBirthInput({sex})),
-      TODAY,
-    );
+    const {profile} = readMarriage(buildChart({sex}), TODAY);
 
     expect(profile.basis.map(fact => fact.value)).toEqual(expected);
   });
@@ -72,9 +73,7 @@ describe('readMarriage', () => {
   );
 
   it('starts at the year of a future birth', () => {
-    const futureChart = calculateChart(
-      buildBirthInput({birthDate: '2100-12-31'}),
-    );
+    const futureChart = buildChart({birthDate: '2100-12-31'});
 
     expect(readMarriage(futureChart, TODAY).years[0]).toMatchObject({
       year: 2100,

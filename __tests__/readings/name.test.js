@@ -1,16 +1,12 @@
 import {range} from 'es-toolkit/math/range';
 import {createSeededRandom} from '../../dev/samples/random';
-import {calculateChart} from '../../src/bazi/chart';
 import i18n from '../../src/locales/i18n';
 import {analyzeName} from '../../src/name_analysis/analysis';
 import {describeNameResults} from '../../src/readings/name';
 import {pickInteger} from '../../src/utils/sampling';
-import {buildBirthInput, buildClient} from '../support/builders';
-import {
-  READING_CASES,
-  buildSeededCharts,
-  listUnresolvedTexts,
-} from '../support/pair_readings';
+import {buildClient} from '../support/builders';
+import {buildChart, buildSeededCharts} from '../support/charts';
+import {READING_CASES, listUnresolvedTexts} from '../support/reading_text';
 
 it.each([
   ['ja', 'title'],
@@ -37,7 +33,7 @@ it.each(READING_CASES)(
         strokes: 1 + pickInteger(random, 64),
       }));
 
-    const descriptions = buildSeededCharts(hasBirthTime).map(chart =>
+    const descriptions = buildSeededCharts(1000, {hasBirthTime}).map(chart =>
       describeNameResults(
         t,
         analyzeName(buildClient(), chart, pickOverrides()).results,
@@ -51,7 +47,7 @@ it.each(READING_CASES)(
 it('refers to the earlier grid when a number recurs', () => {
   const {results} = analyzeName(
     {familyName: '林', givenName: '誠'},
-    calculateChart(buildBirthInput()),
+    buildChart(),
   );
 
   const {grids} = describeNameResults(i18n.getFixedT('en'), results);

@@ -1,4 +1,3 @@
-import {calculateChart} from '../../src/bazi/chart';
 import {findTermEntry} from '../../src/bazi/solar_terms';
 import {
   buildAnnualDetail,
@@ -8,12 +7,7 @@ import {
 import {buildDayReading, buildWeekReadings} from '../../src/readings/daily';
 import {buildLuckReadings} from '../../src/readings/luck_periods';
 import {buildMonthlyReadings, findBestMonth} from '../../src/readings/monthly';
-import {buildBirthInput} from '../support/builders';
-import {formatPillars} from '../support/pillars';
-
-function buildChart(overrides) {
-  return calculateChart(buildBirthInput(overrides));
-}
+import {buildChart, formatPillars} from '../support/charts';
 
 const chart = buildChart();
 

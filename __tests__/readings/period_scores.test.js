@@ -1,9 +1,8 @@
-import {calculateChart} from '../../src/bazi/chart';
 import {SCORE_AXES, scorePeriod} from '../../src/readings/period_scores';
-import {buildBirthInput} from '../support/builders';
+import {buildChart} from '../support/charts';
 
 function scorePillar([stem, branch], birthOverrides) {
-  return scorePeriod(calculateChart(buildBirthInput(birthOverrides)), {
+  return scorePeriod(buildChart(birthOverrides), {
     stem,
     branch,
   });

@@ -1,5 +1,3 @@
-import {buildSeededBirths} from '../../dev/samples/births';
-import {calculateChart} from '../../src/bazi/chart';
 import {calculateLuck} from '../../src/bazi/luck';
 import {findTermEntry} from '../../src/bazi/solar_terms';
 import i18n from '../../src/locales/i18n';
@@ -12,13 +10,10 @@ import {
   describeLuckStart,
 } from '../../src/readings/period_text';
 import {MS_PER_DAY, toDateString} from '../../src/utils/dates';
-import {buildBirthInput} from '../support/builders';
+import {buildChart, buildSeededCharts} from '../support/charts';
 
-const births = buildSeededBirths(1000);
-const timedCharts = births.map(birth => calculateChart(birth));
-const untimedCharts = births.map(birth =>
-  calculateChart({...birth, birthTime: null}),
-);
+const timedCharts = buildSeededCharts(1000);
+const untimedCharts = buildSeededCharts(1000, {hasBirthTime: false});
 
 function listReasonKeys({scores}) {
   return Object.values(scores).flatMap(({reasons}) =>
@@ -82,7 +77,7 @@ it('relates no year to an unknown hour', () => {
 });
 
 it('describes the direction and start of the luck periods', () => {
-  const luck = calculateLuck(calculateChart(buildBirthInput()));
+  const luck = calculateLuck(buildChart());
 
   expect(describeLuckStart(i18n.getFixedT('ja'), luck)).toBe(
     '逆行・立運 3歳（3年11か月）',

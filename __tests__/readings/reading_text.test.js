@@ -2,14 +2,13 @@ import {difference} from 'es-toolkit/array/difference';
 import {uniq} from 'es-toolkit/array/uniq';
 import {uniqBy} from 'es-toolkit/array/uniqBy';
 import {flattenObject} from 'es-toolkit/object/flattenObject';
-import {buildSeededBirths} from '../../dev/samples/births';
-import {calculateChart} from '../../src/bazi/chart';
 import en from '../../src/locales/en';
 import i18n from '../../src/locales/i18n';
 import ja from '../../src/locales/ja';
 import {describeFact, formatBasisItem} from '../../src/readings/basis';
 import {describeBondReason, readMarriage} from '../../src/readings/marriage';
 import {readTopics} from '../../src/readings/topics';
+import {buildSeededCharts} from '../support/charts';
 
 const TODAY = '2027-01-08';
 // A text key, a placeholder or a missing value.
@@ -24,8 +23,7 @@ function listDistinctItems(records, field) {
   );
 }
 
-function readBirths(births) {
-  const charts = births.map(birth => calculateChart(birth));
+function readCharts(charts) {
   const marriages = charts.map(chart => readMarriage(chart, TODAY));
   const readings = [
     ...charts.flatMap(chart => readTopics(chart, TODAY)),
@@ -44,11 +42,8 @@ function readBirths(births) {
   };
 }
 
-const seededBirths = buildSeededBirths(1000);
-const withTime = readBirths(seededBirths);
-const withoutTime = readBirths(
-  seededBirths.map(birth => ({...birth, birthTime: null})),
-);
+const withTime = readCharts(buildSeededCharts(1000));
+const withoutTime = readCharts(buildSeededCharts(1000, {hasBirthTime: false}));
 
 describe.each([
   {language: 'ja', locale: ja, hourPattern: /時柱/, sentenceEnd: /。/g},

@@ -5,7 +5,7 @@ import i18n from '../../src/locales/i18n';
 import {formatElementLink} from '../../src/readings/trace/phrases';
 import {describeTraceStep} from '../../src/readings/trace/step_text';
 import {buildTrace, listTraceableStems} from '../../src/readings/trace/steps';
-import {buildBirthInput} from '../support/builders';
+import {buildChart, buildSeededCharts} from '../support/charts';
 
 const t = i18n.getFixedT('en');
 
@@ -24,7 +24,7 @@ function listAllTraces(chart) {
 }
 
 it('derives the ten god of a visible stem in five steps', () => {
-  const trace = buildTrace(calculateChart(buildBirthInput()), 'month', 'stem');
+  const trace = buildTrace(buildChart(), 'month', 'stem');
 
   expect(listHeadlines(trace)).toEqual([
     'The day master is 壬',
@@ -37,9 +37,10 @@ it('derives the ten god of a visible stem in five steps', () => {
 
 it('traces all 100 stem pairs to the ten god on the board', () => {
   const chartsByPair = new Map(
-    buildSeededBirths(1500)
-      .map(birth => calculateChart(birth))
-      .map(chart => [chart.dayMaster + chart.pillars.year.stem, chart]),
+    buildSeededCharts(1500).map(chart => [
+      chart.dayMaster + chart.pillars.year.stem,
+      chart,
+    ]),
   );
 
   expect(chartsByPair.size).toBe(100);
@@ -62,13 +63,13 @@ it.each([
 });
 
 it('gives the day master no ten god', () => {
-  const trace = buildTrace(calculateChart(buildBirthInput()), 'day', 'stem');
+  const trace = buildTrace(buildChart(), 'day', 'stem');
 
   expect(listHeadlines(trace).at(-1)).toBe('The day master has no ten god');
 });
 
 it('reads a hidden stem equal to the day master as Friend', () => {
-  const trace = buildTrace(calculateChart(buildBirthInput()), 'day', 'middle');
+  const trace = buildTrace(buildChart(), 'day', 'middle');
 
   expect(listHeadlines(trace).at(-1)).toBe('To 壬, 壬 is Friend');
 });
@@ -81,7 +82,7 @@ it.each([
 ])(
   'begins with the day count in the %s table for the %s stem',
   (hiddenStemTable, role, expected) => {
-    const chart = calculateChart(buildBirthInput(), {hiddenStemTable});
+    const chart = buildChart({}, {hiddenStemTable});
 
     expect(listHeadlines(buildTrace(chart, 'month', role)).slice(0, 2)).toEqual(
       expected,
@@ -90,9 +91,12 @@ it.each([
 );
 
 it('traces the visible stem when the table has no such role', () => {
-  const chart = calculateChart(buildBirthInput(), {
-    hiddenStemTable: 'mainOnly',
-  });
+  const chart = buildChart(
+    {},
+    {
+      hiddenStemTable: 'mainOnly',
+    },
+  );
 
   expect(buildTrace(chart, 'month', 'middle').stem).toBe('丁');
 });

@@ -1,4 +1,5 @@
 import {range} from 'es-toolkit/math/range';
+import {delay} from 'es-toolkit/promise/delay';
 import Database from '../../src/storage/Database';
 import {HEADER_KEY} from '../../src/storage/header';
 import {sweepOrphans} from '../../src/storage/orphan_sweep';
@@ -38,7 +39,7 @@ it('reads more records than one storage call allows', async () => {
 it('applies writes in call order when the first is slow', async () => {
   const {database, storage} = await openDatabase();
   jest.spyOn(storage, 'setMany').mockImplementationOnce(async values => {
-    await new Promise(resolve => setTimeout(resolve, 100));
+    await delay(100);
     storage.backend.setMany(values);
   });
 

@@ -7,7 +7,6 @@ import {
   exportBackup,
   readDatabaseText,
   restoreBackup,
-  runToCompletion,
 } from '../support/backup';
 import {
   buildClient,
@@ -16,17 +15,20 @@ import {
   buildNote,
   buildPartner,
 } from '../support/builders';
+import {UNPAID_TIERS} from '../support/services';
 import {
-  createLapsedServices,
-  createProServices,
-  createTestServices,
-} from '../support/services';
-import {advanceTime, launchStore, relaunchStore} from '../support/store';
+  advanceTime,
+  launchProStore,
+  launchStore,
+  relaunchStore,
+  runToCompletion,
+} from '../support/store';
 
-function launchProStore(records) {
-  return launchStore({
-    records: {client: [buildClient()], note: [buildNote()], ...records},
-    services: createProServices(),
+function launchWithNote(records) {
+  return launchProStore({
+    client: [buildClient()],
+    note: [buildNote()],
+    ...records,
   });
 }
 
@@ -38,10 +40,7 @@ function runExport({store}, destination = 'share') {
   return runToCompletion(store.backup.exportFile(destination));
 }
 
-it.each([
-  ['free', createTestServices],
-  ['lapsed', createLapsedServices],
-])('refuses a %s user', async (_, createServices) => {
+it.each(UNPAID_TIERS)('refuses a %s user', async (_, createServices) => {
   const {store} = await launchStore({services: createServices()});
 
   await expect(store.backup.exportFile('share')).rejects.toThrow(
@@ -51,7 +50,7 @@ it.each([
 
 describe('the file', () => {
   it('holds the database and the logo', async () => {
-    const app = await launchProStore({
+    const app = await launchWithNote({
       settings: [buildSettings({logoUri: 'a.png'})],
     });
     app.services.fileSystem.writeBytes('/documents/logo/a.png', LOGO_BYTES);
@@ -63,7 +62,7 @@ describe('the file', () => {
   });
 
   it('holds no entitlement, preferences or chart cache', async () => {
-    const app = await launchProStore();
+    const app = await launchWithNote();
     app.store.preferences.update({hasAcceptedDisclaimer: true});
     await app.store.openWorkspace(buildId(1));
 
@@ -71,7 +70,7 @@ describe('the file', () => {
   });
 
   it('holds an open note draft that cannot be saved', async () => {
-    const app = await launchProStore({note: []});
+    const app = await launchWithNote({note: []});
     const {noteDraft} = await app.store.openWorkspace(buildId(1));
     app.services.storage.fault = 'full';
     noteDraft.setText('書きかけ');
@@ -80,7 +79,7 @@ describe('the file', () => {
   });
 
   it('holds no orphan of an interrupted deletion', async () => {
-    const app = await launchProStore();
+    const app = await launchWithNote();
     app.services.storage.remainingWriteCount = 1;
     await app.store.clients.deleteClient(buildId(1));
 
@@ -88,7 +87,7 @@ describe('the file', () => {
   });
 
   it('is unaffected by a deletion between two batches', async () => {
-    const app = await launchProStore();
+    const app = await launchWithNote();
     const {fileSystem} = app.services;
     jest
       .spyOn(fileSystem, 'appendText')
@@ -113,7 +112,7 @@ describe('the file', () => {
     ['a replacement character', {note: [buildNote({body: '\\\uFFFD'})]}],
     ['no records', {client: [], note: []}],
   ])('restores despite %s', async (_, records) => {
-    const app = await launchProStore(records);
+    const app = await launchWithNote(records);
 
     expect(await restoreBackup(app, await exportBackup(app))).toEqual({
       status: 'completed',
@@ -122,13 +121,13 @@ describe('the file', () => {
 });
 
 it('counts an unreadable client and its note as omitted', async () => {
-  const app = await launchProStore({client: [buildClient({sex: 1})]});
+  const app = await launchWithNote({client: [buildClient({sex: 1})]});
 
   expect(await runExport(app)).toEqual({status: 'completed', omittedCount: 2});
 });
 
 it('refuses to make a backup that is too large to restore', async () => {
-  const app = await launchProStore();
+  const app = await launchWithNote();
   jest
     .spyOn(app.services.fileSystem, 'getFileSize')
     .mockResolvedValue(150000001);
@@ -140,7 +139,7 @@ it('refuses to make a backup that is too large to restore', async () => {
 });
 
 it('reports a full disk', async () => {
-  const app = await launchProStore();
+  const app = await launchWithNote();
   app.services.fileSystem.isFull = true;
 
   expect(await runExport(app)).toEqual({status: 'failed', reason: 'diskFull'});
@@ -155,7 +154,7 @@ it.each([
 ])(
   'after %s ends as %s, has a backup date: %s',
   async (destination, status, expected) => {
-    const app = await launchProStore();
+    const app = await launchWithNote();
     app.services.shareSheet.shareFile.mockResolvedValue(status);
     app.services.documentPicker.saveFile.mockResolvedValue(status);
 
@@ -195,7 +194,7 @@ describe('the reminder', () => {
   ])(
     'after a backup, %s and %i days, is due: %s',
     async (_, dayCount, expected, changeData) => {
-      const app = await launchProStore();
+      const app = await launchWithNote();
       await runExport(app);
 
       await changeData(await app.store.openWorkspace(buildId(1)));
@@ -205,7 +204,7 @@ describe('the reminder', () => {
   );
 
   it('counts a change made while the share sheet was open', async () => {
-    const app = await launchProStore();
+    const app = await launchWithNote();
     app.services.shareSheet.shareFile.mockImplementation(async () => {
       await typeNote(await app.store.openWorkspace(buildId(1)));
       return 'completed';
@@ -222,7 +221,7 @@ describe('the reminder', () => {
   ])(
     'without a backup, %i days after the first client, is due: %s',
     async (dayCount, expected) => {
-      const app = await launchProStore({
+      const app = await launchWithNote({
         client: [buildClient({createdAt: new Date().toISOString()})],
       });
 

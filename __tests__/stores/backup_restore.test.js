@@ -5,7 +5,6 @@ import {
   buildBackupZip,
   pickBackup,
   restoreBackup,
-  runToCompletion,
 } from '../support/backup';
 import {buildClient, buildId, buildPartner} from '../support/builders';
 import {
@@ -16,13 +15,15 @@ import {
   readRestoredState,
   readState,
 } from '../support/restore';
-import {createLapsedServices, createTestServices} from '../support/services';
-import {advanceTime, launchStore, relaunchStore} from '../support/store';
+import {UNPAID_TIERS} from '../support/services';
+import {
+  advanceTime,
+  launchStore,
+  relaunchStore,
+  runToCompletion,
+} from '../support/store';
 
-describe.each([
-  ['free', createTestServices],
-  ['lapsed', createLapsedServices],
-])('for a %s user', (_, createServices) => {
+describe.each(UNPAID_TIERS)('for a %s user', (_, createServices) => {
   it.each(['pickFile', 'replaceData'])('%s is refused', async actionName => {
     const {store} = await launchStore({services: createServices()});
 

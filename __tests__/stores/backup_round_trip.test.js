@@ -1,3 +1,4 @@
+import {mapValues} from 'es-toolkit/object/mapValues';
 import fc from 'fast-check';
 import {CALCULATION_METHOD_OPTIONS} from '../../src/bazi/calculation_method';
 import {TOPIC_IDS} from '../../src/readings/topics';
@@ -16,8 +17,7 @@ import {
   buildId,
   buildNote,
 } from '../support/builders';
-import {createProServices} from '../support/services';
-import {launchStore} from '../support/store';
+import {launchProStore} from '../support/store';
 
 // JSON syntax, line ends, a BOM, a compatibility ideograph, a lone surrogate and U+FFFD.
 const SPECIAL_CHARACTERS = [
@@ -77,11 +77,8 @@ const settingsArbitrary = fc
     businessName: fc.option(textArbitrary),
     logoUri: fc.constantFrom(null, ...Object.keys(LOGOS)),
     calculationMethod: fc.record(
-      Object.fromEntries(
-        Object.entries(CALCULATION_METHOD_OPTIONS).map(([name, values]) => [
-          name,
-          fc.constantFrom(...values),
-        ]),
+      mapValues(CALCULATION_METHOD_OPTIONS, values =>
+        fc.constantFrom(...values),
       ),
     ),
   })
@@ -150,14 +147,8 @@ it('export, then restore on another phone, returns equal data', () =>
       recordsArbitrary,
       recordsArbitrary,
       async (sourceRecords, targetRecords) => {
-        const source = await launchStore({
-          records: sourceRecords,
-          services: createProServices(),
-        });
-        const target = await launchStore({
-          records: targetRecords,
-          services: createProServices(),
-        });
+        const source = await launchProStore(sourceRecords);
+        const target = await launchProStore(targetRecords);
         if (source.store.settings.logoPath) {
           source.services.fileSystem.writeBytes(
             source.store.settings.logoPath,

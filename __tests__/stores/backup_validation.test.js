@@ -9,14 +9,10 @@ import {
   restoreBackup,
 } from '../support/backup';
 import {buildClient, buildNote, buildPartner} from '../support/builders';
-import {createProServices} from '../support/services';
-import {launchStore} from '../support/store';
+import {launchProStore} from '../support/store';
 
-function launchProStore() {
-  return launchStore({
-    records: {client: [buildClient()]},
-    services: createProServices(),
-  });
+function launchWithClient() {
+  return launchProStore({client: [buildClient()]});
 }
 
 describe.each([
@@ -97,14 +93,14 @@ describe.each([
   ['an unsafe entry path', 'unsafePath', buildBackupZip({}, {'../a.txt': 'a'})],
 ])('%s', (_, reason, bytes) => {
   it(`fails with the reason ${reason}`, async () => {
-    expect(await pickBackup(await launchProStore(), bytes)).toMatchObject({
+    expect(await pickBackup(await launchWithClient(), bytes)).toMatchObject({
       status: 'failed',
       reason,
     });
   });
 
   it('changes nothing', async () => {
-    const app = await launchProStore();
+    const app = await launchWithClient();
     const {storage, fileSystem} = app.services;
     const valuesBefore = new Map(storage.backend.values);
 
@@ -116,7 +112,7 @@ describe.each([
 });
 
 it('refuses a database that unpacks to more than its archive declares', async () => {
-  const app = await launchProStore();
+  const app = await launchWithClient();
   jest
     .spyOn(app.services.fileSystem, 'getFileSize')
     .mockResolvedValue(150000001);
@@ -125,7 +121,7 @@ it('refuses a database that unpacks to more than its archive declares', async ()
 });
 
 it('restores without a logo that is not an image', async () => {
-  const app = await launchProStore();
+  const app = await launchWithClient();
   const records = {settings: [buildSettings({logoUri: 'a.png'})]};
 
   await restoreBackup(
@@ -140,14 +136,14 @@ it('restores without a logo that is not an image', async () => {
 });
 
 it('reports a full disk', async () => {
-  const app = await launchProStore();
+  const app = await launchWithClient();
   app.services.fileSystem.isFull = true;
 
   expect((await pickBackup(app, buildBackupZip())).reason).toBe('diskFull');
 });
 
 it('reports a file that its provider cannot deliver', async () => {
-  const app = await launchProStore();
+  const app = await launchWithClient();
   jest
     .spyOn(app.services.documentPicker, 'copyToCache')
     .mockRejectedValue(new Error('offline'));
@@ -160,7 +156,7 @@ it('reports a file that its provider cannot deliver', async () => {
 it.each(['/', '\\'])(
   'restores a backup that was unzipped and zipped again with %s',
   async separator => {
-    const app = await launchProStore();
+    const app = await launchWithClient();
     const document = buildBackupDocument({
       records: {settings: [buildSettings({logoUri: 'a.png'})]},
     });
@@ -183,7 +179,7 @@ it.each(['/', '\\'])(
 );
 
 it('restores without a logo that cannot be extracted', async () => {
-  const app = await launchProStore();
+  const app = await launchWithClient();
   const {zipArchive} = app.services;
   const extractEntry = zipArchive.extractEntry.bind(zipArchive);
   jest
@@ -201,7 +197,7 @@ it('restores without a logo that cannot be extracted', async () => {
 });
 
 it('never takes a future date as that of the last backup', async () => {
-  const app = await launchProStore();
+  const app = await launchWithClient();
 
   await restoreBackup(
     app,

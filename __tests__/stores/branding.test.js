@@ -66,34 +66,46 @@ it('deletes the file when the logo is removed', async () => {
   expect(await listLogoFiles(app)).toEqual([]);
 });
 
-it.each([
-  {expected: null, base64: null},
-  {expected: 'unsupportedFormat', base64: 'R0lGODlhAQABAAAAACw='},
-  {expected: 'tooLarge', base64: '/9j/'.padEnd(4000004, 'A')},
-])(
-  'keeps the logo when picking resolves to $expected',
-  async ({expected, base64}) => {
+describe.each([
+  ['picking is cancelled', null, app => pickLogo(app, null)],
+  [
+    'the image is a GIF',
+    'unsupportedFormat',
+    app => pickLogo(app, 'R0lGODlhAQABAAAAACw='),
+  ],
+  [
+    'the image is over 3 MB',
+    'tooLarge',
+    app => pickLogo(app, '/9j/'.padEnd(4000004, 'A')),
+  ],
+  [
+    'the picker fails',
+    'pickFailed',
+    ({store, services}) => {
+      services.imagePicker.pickImage.mockRejectedValue(new Error('others'));
+      return store.branding.pickLogo();
+    },
+  ],
+  [
+    'the disk is full',
+    'writeFailed',
+    app => {
+      app.services.fileSystem.isFull = true;
+      return pickLogo(app, JPEG_BASE64);
+    },
+  ],
+])('when %s', (_, expected, replaceLogo) => {
+  it(`resolves to ${expected}`, async () => {
+    expect(await replaceLogo(await launchWithLogo())).toBe(expected);
+  });
+
+  it('keeps the previous logo', async () => {
     const app = await launchWithLogo();
 
-    expect(await pickLogo(app, base64)).toBe(expected);
+    await replaceLogo(app);
+
     expect(await readLogoDataUri(app.store)).toBe(PNG_DATA_URI);
-  },
-);
-
-it('keeps the logo when the picker fails', async () => {
-  const {store, services} = await launchWithLogo();
-  services.imagePicker.pickImage.mockRejectedValue(new Error('others'));
-
-  expect(await store.branding.pickLogo()).toBe('pickFailed');
-  expect(await readLogoDataUri(store)).toBe(PNG_DATA_URI);
-});
-
-it('keeps the logo when the disk is full', async () => {
-  const app = await launchWithLogo();
-  app.services.fileSystem.isFull = true;
-
-  expect(await pickLogo(app, JPEG_BASE64)).toBe('writeFailed');
-  expect(await readLogoDataUri(app.store)).toBe(PNG_DATA_URI);
+  });
 });
 
 it('relaunches with the previous logo when the settings were never stored', async () => {

@@ -1,8 +1,12 @@
 import {DEFAULT_CALCULATION_METHOD} from '../../src/bazi/calculation_method';
 import {exportBackup, restoreBackup} from '../support/backup';
 import {buildClient, buildId} from '../support/builders';
-import {createProServices} from '../support/services';
-import {advanceTime, launchStore, relaunchStore} from '../support/store';
+import {
+  advanceTime,
+  launchProStore,
+  launchStore,
+  relaunchStore,
+} from '../support/store';
 
 describe.each([
   {timeCorrection: 'none'},
@@ -52,9 +56,9 @@ describe('after a restore on a phone with the default method', () => {
   const records = {client: [buildClient({birthTime: '15:05'})]};
 
   async function restoreOnOtherPhone() {
-    const source = await launchStore({records, services: createProServices()});
+    const source = await launchProStore(records);
     await source.store.settings.update({calculationMethod});
-    const target = await launchStore({records, services: createProServices()});
+    const target = await launchProStore(records);
     const workspace = await target.store.openWorkspace(buildId(1));
     await advanceTime();
     workspace.close();

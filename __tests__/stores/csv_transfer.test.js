@@ -4,36 +4,20 @@ import i18n from '../../src/locales/i18n';
 import {PaidFeatureError} from '../../src/stores/paid_features';
 import {buildClient, buildClientFields} from '../support/builders';
 import {getSharedFile, setPickedFile} from '../support/file_services';
-import {
-  createLapsedServices,
-  createProServices,
-  createTestServices,
-  listStoredRecords,
-} from '../support/services';
-import {advanceTime, launchStore} from '../support/store';
+import {UNPAID_TIERS, listStoredRecords} from '../support/services';
+import {launchProStore, launchStore, runToCompletion} from '../support/store';
 
 const t = i18n.getFixedT('en');
 
-async function finishAction(promise) {
-  await advanceTime();
-  return promise;
-}
-
 async function previewSheet(text, records) {
-  const {store, services} = await launchStore({
-    services: createProServices(),
-    records,
-  });
+  const {store, services} = await launchProStore(records);
   const {importer} = store.csvTransfer;
   setPickedFile(services, Buffer.from(text), 'clients.csv');
-  await finishAction(importer.pickFile());
+  await runToCompletion(importer.pickFile());
   return {store, services, importer};
 }
 
-describe.each([
-  ['free', createTestServices],
-  ['lapsed', createLapsedServices],
-])('when %s', (tier, createServices) => {
+describe.each(UNPAID_TIERS)('when %s', (tier, createServices) => {
   it.each([
     ['exportClients', csvTransfer => csvTransfer.exportClients(t, 'share')],
     ['pickFile', ({importer}) => importer.pickFile()],
@@ -48,10 +32,7 @@ describe.each([
 });
 
 it('shares an export that starts with the UTF-8 BOM', async () => {
-  const {store, services} = await launchStore({
-    services: createProServices(),
-    records: {client: [buildClient()]},
-  });
+  const {store, services} = await launchProStore({client: [buildClient()]});
 
   await store.csvTransfer.exportClients(t, 'share');
 
@@ -89,10 +70,10 @@ it('writes nothing before confirmation', async () => {
 
 it('adds nothing when a file is imported twice', async () => {
   const {services, importer} = await previewSheet(SAMPLE_SHEET);
-  await finishAction(importer.confirmImport());
+  await runToCompletion(importer.confirmImport());
 
-  await finishAction(importer.pickFile());
-  await finishAction(importer.confirmImport());
+  await runToCompletion(importer.pickFile());
+  await runToCompletion(importer.confirmImport());
 
   expect(listStoredRecords(services.storage, 'client')).toHaveLength(4);
 });
@@ -107,14 +88,14 @@ it('skips a client that was added after the preview', async () => {
     }),
   );
 
-  await finishAction(importer.confirmImport());
+  await runToCompletion(importer.confirmImport());
 
   expect(importer.addedCount).toBe(3);
 });
 
 it('makes imported notes searchable', async () => {
   const {store, importer} = await previewSheet(SAMPLE_SHEET);
-  await finishAction(importer.confirmImport());
+  await runToCompletion(importer.confirmImport());
 
   store.clientSearch.setQuery('独立');
 
@@ -127,7 +108,7 @@ it('keeps the result of the latest mapping when checks overlap', async () => {
   const {importer} = await previewSheet(buildSampleSheet(300));
 
   importer.mapColumn(6, null);
-  await finishAction(importer.mapColumn(2, null));
+  await runToCompletion(importer.mapColumn(2, null));
 
   expect(importer.preview.invalid).toHaveLength(300);
 });
@@ -137,16 +118,16 @@ it('discards a check that ends after the import was reset', async () => {
 
   const pendingCheck = importer.checkRows();
   importer.resetImport();
-  await finishAction(pendingCheck);
+  await runToCompletion(pendingCheck);
 
   expect(importer.preview).toBeNull();
 });
 
 it('writes nothing while two columns are mapped to one field', async () => {
   const {services, importer} = await previewSheet(SAMPLE_SHEET);
-  await finishAction(importer.mapColumn(6, 'birthDate'));
+  await runToCompletion(importer.mapColumn(6, 'birthDate'));
 
-  await finishAction(importer.confirmImport());
+  await runToCompletion(importer.confirmImport());
 
   expect(listStoredRecords(services.storage, 'client')).toEqual([]);
 });
@@ -165,10 +146,10 @@ it.each([
   [{name: '名簿.XLSX', size: 10}, 'workbook'],
   [{name: 'a.csv', size: 0}, 'noRows'],
 ])('refuses %j as %s without its content', async (file, code) => {
-  const {store, services} = await launchStore({services: createProServices()});
+  const {store, services} = await launchProStore();
   services.documentPicker.pickFile.mockResolvedValue(file);
 
-  await finishAction(store.csvTransfer.importer.pickFile());
+  await runToCompletion(store.csvTransfer.importer.pickFile());
 
   expect(store.csvTransfer.importer.fileError.code).toBe(code);
 });
@@ -177,7 +158,7 @@ describe('when the second transaction fails', () => {
   async function failImport() {
     const context = await previewSheet(buildSampleSheet(300));
     context.services.storage.remainingWriteCount = 1;
-    await finishAction(context.importer.confirmImport());
+    await runToCompletion(context.importer.confirmImport());
     context.services.storage.remainingWriteCount = Infinity;
     return context;
   }
@@ -199,7 +180,7 @@ describe('when the second transaction fails', () => {
   it('adds only the rest when repeated', async () => {
     const {services, importer} = await failImport();
 
-    await finishAction(importer.confirmImport());
+    await runToCompletion(importer.confirmImport());
 
     expect(listStoredRecords(services.storage, 'client')).toHaveLength(300);
   });

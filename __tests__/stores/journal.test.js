@@ -1,5 +1,5 @@
 import {buildClient, buildHistoryEntry, buildId} from '../support/builders';
-import {launchStore, relaunchStore} from '../support/store';
+import {advanceTime, launchStore, relaunchStore} from '../support/store';
 
 const APRIL = '2026-04-03T00:00:00.000Z';
 const ENTRY_ID = buildId(201);
@@ -48,14 +48,13 @@ it.each([
   'stays consistent when deleting a reading stops after %i writes',
   async (writeCount, expected) => {
     const {workspace, services} = await openWorkspace();
-    await jest.advanceTimersByTimeAsync(0);
+    await advanceTime(0);
     services.storage.remainingWriteCount = writeCount;
 
     await Promise.allSettled([workspace.journal.deleteHistoryEntry(ENTRY_ID)]);
 
-    const {journal, client} = await (
-      await relaunchStore(services)
-    ).openWorkspace(buildId(1));
+    const store = await relaunchStore(services);
+    const {journal, client} = await store.openWorkspace(buildId(1));
     expect({
       entryCount: journal.historyEntries.length,
       lastReadingAt: client.lastReadingAt,

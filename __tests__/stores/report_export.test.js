@@ -5,11 +5,7 @@ import {buildClient, buildId, buildNote} from '../support/builders';
 import {getSharedFile} from '../support/file_services';
 import {readSharedText} from '../support/report_builder';
 import {PNG_BASE64} from '../support/report_services';
-import {
-  createLapsedServices,
-  createProServices,
-  createTestServices,
-} from '../support/services';
+import {UNPAID_TIERS, createProServices} from '../support/services';
 import {advanceTime, launchStore, relaunchStore} from '../support/store';
 
 const t = i18n.getFixedT('ja');
@@ -162,10 +158,7 @@ it('refuses to print when the logo file is missing', async () => {
   );
 });
 
-describe.each([
-  ['free', createTestServices],
-  ['lapsed', createLapsedServices],
-])('for a %s user', (tier, createServices) => {
+describe.each(UNPAID_TIERS)('for a %s user', (tier, createServices) => {
   it.each([
     ['a PDF', report => shareReport(report, 'pdf')],
     ['a text export', report => shareReport(report, 'text')],

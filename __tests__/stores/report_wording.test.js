@@ -2,15 +2,11 @@ import {DEFAULT_CALCULATION_METHOD} from '../../src/bazi/calculation_method';
 import i18n from '../../src/locales/i18n';
 import {exportBackup, restoreBackup} from '../support/backup';
 import {buildClient, buildId, buildPartner} from '../support/builders';
-import {
-  createProServices,
-  listStoredRecords,
-  storeRecords,
-} from '../support/services';
-import {launchStore, relaunchStore} from '../support/store';
+import {listStoredRecords, storeRecords} from '../support/services';
+import {launchProStore, relaunchStore} from '../support/store';
 
 const t = i18n.getFixedT('en');
-const OWN_TEXT = {headline: 'My headline', body: 'My reading'};
+const CUSTOM_TEXT = {headline: 'My headline', body: 'My reading'};
 
 async function openWording(store, clientId = buildId(1)) {
   return (await store.openWorkspace(clientId)).report.wording;
@@ -21,13 +17,12 @@ function getWorkTopic(wording) {
 }
 
 async function launchWithEdits() {
-  const {store, services} = await launchStore({
-    records: {client: [buildClient(), buildPartner()]},
-    services: createProServices(),
+  const {store, services} = await launchProStore({
+    client: [buildClient(), buildPartner()],
   });
   const wording = await openWording(store);
   await wording.saveMessage('Thank you');
-  await wording.rewriteTopic(getWorkTopic(wording), OWN_TEXT);
+  await wording.rewriteTopic(getWorkTopic(wording), CUSTOM_TEXT);
   return {store, services, wording};
 }
 
@@ -46,20 +41,20 @@ it('keeps the message and a rewrite, unmarked, across an app update', async () =
 
   expect(wording.message).toBe('Thank you');
   expect(getWorkTopic(wording)).toMatchObject({
-    ...OWN_TEXT,
+    ...CUSTOM_TEXT,
     needsReview: false,
   });
 });
 
 it('carries the message and a rewrite through a backup', async () => {
   const zipBytes = await exportBackup(await launchWithEdits());
-  const app = await launchStore({services: createProServices()});
+  const app = await launchProStore();
 
   await restoreBackup(app, zipBytes);
 
   const wording = await openWording(app.store);
   expect(wording.message).toBe('Thank you');
-  expect(getWorkTopic(wording)).toMatchObject(OWN_TEXT);
+  expect(getWorkTopic(wording)).toMatchObject(CUSTOM_TEXT);
 });
 
 it('gives another client none of the edits', async () => {
@@ -114,7 +109,7 @@ it('keeps a rewrite while its topic is left out', async () => {
   await wording.setTopicOmitted('work', true);
   await wording.setTopicOmitted('work', false);
 
-  expect(getWorkTopic(wording)).toMatchObject(OWN_TEXT);
+  expect(getWorkTopic(wording)).toMatchObject(CUSTOM_TEXT);
 });
 
 it.each([
@@ -156,7 +151,7 @@ it.each([
   [
     'saving it again',
     false,
-    wording => wording.rewriteTopic(getWorkTopic(wording), OWN_TEXT),
+    wording => wording.rewriteTopic(getWorkTopic(wording), CUSTOM_TEXT),
   ],
   ['leaving it out', true, wording => wording.setTopicOmitted('work', true)],
 ])(

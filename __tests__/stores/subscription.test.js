@@ -1,8 +1,13 @@
 import {PAID_FEATURES, PaidFeatureError} from '../../src/stores/paid_features';
 import {MS_PER_DAY, MS_PER_MINUTE} from '../../src/utils/dates';
 import {buildClientFields, buildId} from '../support/builders';
-import {createProServices, listStoredRecords} from '../support/services';
-import {advanceTime, launchStore, relaunchStore} from '../support/store';
+import {listStoredRecords} from '../support/services';
+import {
+  advanceTime,
+  launchProStore,
+  launchStore,
+  relaunchStore,
+} from '../support/store';
 import {
   buildClients,
   buildProEntitlement,
@@ -201,7 +206,7 @@ describe('gate', () => {
   );
 
   it('rejects an unknown feature', async () => {
-    const {store} = await launchStore({services: createProServices()});
+    const {store} = await launchProStore();
 
     expect(() => store.subscription.canUse('montly')).toThrow(
       'feature must be a key of PAID_FEATURES, got montly',

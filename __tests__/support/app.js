@@ -15,9 +15,7 @@ export async function launchApp({
   services = createTestServices(),
   acceptsDisclaimer = true,
 } = {}) {
-  if (Object.keys(records).length > 0) {
-    await storeRecords(services.storage, records);
-  }
+  await storeRecords(services.storage, records);
   // App keeps one store for each services object, so a copy stands for a new process.
   render(<App services={{...services}} nativeComponents={nativeComponents} />);
   await advanceAppTime();

@@ -5,7 +5,7 @@ import {BACKUP_TYPES} from '../../src/storage/backup_types';
 import {HEADER_KEY, parseHeader} from '../../src/storage/header';
 import {buildId, buildNote, buildPartner} from './builders';
 import {getSharedFile, setPickedFile} from './file_services';
-import {advanceTime} from './store';
+import {runToCompletion} from './store';
 
 export const LOGO_BYTES = Uint8Array.of(137, 80, 78, 71, 13, 10, 26, 10, 1);
 
@@ -58,12 +58,6 @@ export function buildBackupZip(documentOverrides, otherFiles) {
 
 export function readDatabaseText(zipBytes) {
   return strFromU8(unzipSync(zipBytes)['database.json']);
-}
-
-/** Resolves to the result of `promise`, whose work needs timers. */
-export async function runToCompletion(promise) {
-  await advanceTime(100);
-  return promise;
 }
 
 /** Resolves to the bytes of a shared backup. */

@@ -2,9 +2,10 @@ import {screen} from '@testing-library/react-native';
 import {getTenGod} from '../../src/bazi/ten_gods';
 import terms from '../../src/locales/en/terms';
 import {pressButton, pressControl, pressElement} from './app';
+import {selectBottomTab} from './platform';
 
 export async function openTenGodDrill() {
-  await pressButton(/^Learn/);
+  await selectBottomTab('Learn');
   await pressButton(/^Drill/);
   await pressControl('radio', 'Ten gods');
 }

@@ -1,9 +1,9 @@
-import {calculateChart, getBirthInput} from '../../src/bazi/chart';
 import {findTermEntry} from '../../src/bazi/solar_terms';
 import {REPORT_SECTIONS} from '../../src/documents/report/model';
 import i18n from '../../src/locales/i18n';
 import {analyzeName} from '../../src/name_analysis/analysis';
 import {buildClient, buildNote, buildPartner} from './builders';
+import {buildClientChart} from './charts';
 
 const TODAY = '2027-01-08';
 
@@ -16,7 +16,7 @@ export function buildReportInput({
   ...overrides
 } = {}) {
   const [chart, partnerChart] = [client, partnerClient].map(person =>
-    calculateChart(getBirthInput(person), calculationMethod),
+    buildClientChart(person, calculationMethod),
   );
   return {
     t: i18n.getFixedT(language),

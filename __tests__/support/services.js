@@ -1,3 +1,4 @@
+import {isEmptyObject} from 'es-toolkit/predicate/isEmptyObject';
 import FakeBilling from '../../dev/billing.fake';
 import {createSeededRandom, createSeededUuid} from '../../dev/samples/random';
 import FaultyStorage from '../../dev/services/FaultyStorage';
@@ -59,8 +60,17 @@ export function createLapsedServices(overrides) {
   });
 }
 
+/** Each `[tier, createServices]` in which paid features are locked. */
+export const UNPAID_TIERS = [
+  ['free', createTestServices],
+  ['lapsed', createLapsedServices],
+];
+
 /** Stores `recordsByType`, such as `{client: [buildClient()]}`, before a launch. */
 export async function storeRecords(storage, recordsByType) {
+  if (isEmptyObject(recordsByType)) {
+    return;
+  }
   const database = new Database(storage);
   await database.open();
   await database.writeRecords(

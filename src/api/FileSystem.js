@@ -11,8 +11,8 @@ import {
   unlink,
 } from '@dr.pogodin/react-native-fs';
 import BlobUtil from 'react-native-blob-util';
+import {BYTE_ORDER_MARK} from '../utils/file_signatures';
 
-const BYTE_ORDER_MARK = '\uFEFF';
 const BYTE_ORDER_MARK_BASE64 = '77u/';
 
 /**

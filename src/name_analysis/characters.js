@@ -20,7 +20,13 @@ export function detectNameForm({familyName, givenName}) {
   return splitName(familyName + givenName).some(isOldForm) ? 'old' : 'new';
 }
 
-function countCharacter(char, override, previousCharacter) {
+export function findOverride(overrides, char, form) {
+  return overrides.find(
+    override => override.char === char && override.form === form,
+  );
+}
+
+function resolveStrokes(char, override, previousCharacter) {
   const isRepetition =
     char === ITERATION_MARK && previousCharacter !== undefined;
   const defaultStrokes = isRepetition
@@ -49,15 +55,9 @@ export function listNameCharacters(client, overrides, form) {
       const override = findOverride(overrides, char, form);
       characters.push({
         part,
-        ...countCharacter(char, override, characters[characters.length - 1]),
+        ...resolveStrokes(char, override, characters[characters.length - 1]),
       });
     }
   }
   return characters;
-}
-
-export function findOverride(overrides, char, form) {
-  return overrides.find(
-    override => override.char === char && override.form === form,
-  );
 }

@@ -2,7 +2,7 @@
 import {getElement, getPolarity} from '../bazi/elements';
 import {formatStrength} from '../locales/formatters';
 
-function formatPercent(percent) {
+export function formatPercent(percent) {
   return `${percent.toFixed(1)}%`;
 }
 
@@ -45,6 +45,10 @@ function describeShare(t, {type, percent}, termId) {
   };
 }
 
+function describeElementShare(t, fact) {
+  return describeShare(t, fact, `element.${fact.element}`);
+}
+
 function describeTerm(t, label, characters, termId) {
   return {
     label,
@@ -80,10 +84,8 @@ const FACT_DESCRIBERS = {
   spouseStarLevel: describeLevel,
   heaviestGroup: (t, fact) =>
     describeShare(t, fact, `tenGodGroup.${fact.tenGodGroup}`),
-  heaviestElement: (t, fact) =>
-    describeShare(t, fact, `element.${fact.element}`),
-  lightestElement: (t, fact) =>
-    describeShare(t, fact, `element.${fact.element}`),
+  heaviestElement: describeElementShare,
+  lightestElement: describeElementShare,
   groupBalance: (t, {independentPercent, institutionalPercent}) => ({
     label: t('basis.label.groupBalance'),
     value: t('basis.comparison', {
@@ -147,11 +149,15 @@ export function formatBasisItem(t, {label, characters, value}) {
     : t('basis.item', {label, value});
 }
 
-/** Formats `items`, results of describeFact, as one line that starts with "Basis". */
+/** Joins `texts` into one line that starts with "Basis". */
+export function joinBasisTexts(t, texts) {
+  return t('basis.line', {items: texts.join(t('basis.separator'))});
+}
+
+/** Formats `items`, results of describeFact, as one basis line. */
 export function formatBasisLine(t, items) {
-  return t('basis.line', {
-    items: items
-      .map(item => formatBasisItem(t, item))
-      .join(t('basis.separator')),
-  });
+  return joinBasisTexts(
+    t,
+    items.map(item => formatBasisItem(t, item)),
+  );
 }

@@ -41,7 +41,7 @@ function getElementShare(chart, element) {
     if (getElement(stem) === element) {
       cells.push({position, part: 'stem'});
     }
-    if (hiddenStems.some(hidden => getElement(hidden.stem) === element)) {
+    if (hiddenStems.some(hiddenStem => hiddenStem.element === element)) {
       cells.push({position, part: 'branch'});
     }
   }

@@ -9,6 +9,10 @@ export const PRIMARY_RELATION_TYPES = [
   'clash',
 ];
 
+function buildRelationId({type, positions, characters}) {
+  return [type, ...positions, ...characters].join('-');
+}
+
 /**
  * Returns the relations of `types` between `firstChart` and `secondChart`, hour pillar first. Each
  * is `{id, type, positions, characters}`.
@@ -24,9 +28,7 @@ export function listPairRelations(
   )
     .filter(({type}) => types.includes(type))
     .map(relation => ({
-      id: [relation.type, ...relation.positions, ...relation.characters].join(
-        '-',
-      ),
+      id: buildRelationId(relation),
       ...relation,
     }));
 }

@@ -48,6 +48,11 @@ function findBondReasons(chart, {stem, branch}) {
     .map(match => ({...match, points: BOND_POINTS[match.type]}));
 }
 
+/**
+ * Returns the 30 years that start with `firstYear`, each `{year, stem, branch, age, reasons,
+ * points, isBondYear, isVoid}`, where `age` is reached in that calendar year. A reason is
+ * `{type, characters, points}`, and its type is a key of BOND_POINTS.
+ */
 function scoreYears(chart, firstYear) {
   return range(firstYear, firstYear + BOND_SEARCH_YEARS).map(year => {
     const pillar = getYearPillar(year);
@@ -64,15 +69,6 @@ function scoreYears(chart, firstYear) {
       isVoid: chart.voidBranches.includes(pillar.branch),
     };
   });
-}
-
-/**
- * Returns the bond years of `chart` among the 30 that start with `firstYear`. Each is
- * `{year, stem, branch, age, reasons, points, isVoid}`, where `age` is reached in that calendar
- * year. A reason is `{type, characters, points}`, and its type is a key of BOND_POINTS.
- */
-export function findBondYears(chart, firstYear) {
-  return scoreYears(chart, firstYear).filter(year => year.isBondYear);
 }
 
 /**

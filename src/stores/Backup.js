@@ -38,21 +38,21 @@ const Backup = types
     },
   }))
   .actions(self => {
-    const {database, fileSystem} = getEnv(self);
+    const {database} = getEnv(self);
 
     async function writeFile(zipPath, createdAt) {
       const {files, settings} = getRoot(self);
-      const workingDirectory = await files.createTemporaryDirectory();
       try {
-        return await writeBackupFile(getEnv(self), {
-          zipPath,
-          workingDirectory,
-          logoDirectory: settings.logoDirectory,
-          createdAt,
-          onProgress: self.setProgress,
-        });
+        return await files.runInTemporaryDirectory(workingDirectory =>
+          writeBackupFile(getEnv(self), {
+            zipPath,
+            workingDirectory,
+            logoDirectory: settings.logoDirectory,
+            createdAt,
+            onProgress: self.setProgress,
+          }),
+        );
       } finally {
-        await fileSystem.removePath(workingDirectory).catch(noop);
         self.setProgress(null);
       }
     }

@@ -53,10 +53,8 @@ const Branding = types.model('Branding').actions(self => {
     }),
 
     writeLogo: createExclusiveFlow(self, function* (fileName, base64) {
-      const {logoDirectory} = getSettings();
       try {
-        yield fileSystem.makeDirectory(logoDirectory);
-        yield fileSystem.writeBase64(`${logoDirectory}/${fileName}`, base64);
+        yield getSettings().writeLogoFile(fileName, base64);
         yield getSettings().update({logoUri: fileName});
       } finally {
         yield getSettings().removeUnusedLogos().catch(noop);

@@ -45,6 +45,16 @@ const Files = types.model('Files').actions(self => {
       return directory;
     }),
 
+    /** Resolves to the result of `task(directory)`, and then removes that temporary directory. */
+    runInTemporaryDirectory: flow(function* (task) {
+      const directory = yield self.createTemporaryDirectory();
+      try {
+        return yield task(directory);
+      } finally {
+        yield fileSystem.removePath(directory).catch(noop);
+      }
+    }),
+
     /**
      * Has `writeFile(path)` create `fileName`, and hands it to `destination`: 'share' or 'save'.
      * Resolves to 'completed', 'cancelled' or 'unknown'.

@@ -16,11 +16,21 @@ const Settings = types
     },
 
     get logoPath() {
-      return self.logoUri && `${self.logoDirectory}/${self.logoUri}`;
+      return self.logoUri && self.buildLogoPath(self.logoUri);
+    },
+
+    buildLogoPath(fileName) {
+      return `${self.logoDirectory}/${fileName}`;
     },
   }))
   .actions(self => createSingleRecordActions(self, 'settings'))
   .actions(self => ({
+    async writeLogoFile(fileName, base64) {
+      const {fileSystem} = getEnv(self);
+      await fileSystem.makeDirectory(self.logoDirectory);
+      await fileSystem.writeBase64(self.buildLogoPath(fileName), base64);
+    },
+
     /** Removes every file of logoDirectory but the current logo. */
     async removeUnusedLogos() {
       const {database, fileSystem} = getEnv(self);
@@ -28,11 +38,10 @@ const Settings = types
       if (database.getSaveState('settings', {}) !== 'saved') {
         return;
       }
-      for (const fileName of await fileSystem.listFileNames(
-        self.logoDirectory,
-      )) {
+      const fileNames = await fileSystem.listFileNames(self.logoDirectory);
+      for (const fileName of fileNames) {
         if (fileName !== self.logoUri) {
-          await fileSystem.removePath(`${self.logoDirectory}/${fileName}`);
+          await fileSystem.removePath(self.buildLogoPath(fileName));
         }
       }
     },

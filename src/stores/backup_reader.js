@@ -5,7 +5,7 @@ import {
   findBackupPrefix,
   getLogoEntryName,
 } from '../documents/backup/archive_layout';
-import BackupError, {rejectWith} from '../documents/backup/BackupError';
+import BackupError, {mapToBackupError} from '../documents/backup/BackupError';
 import {parseDatabase} from '../documents/backup/database_parser';
 import {detectImageFormat} from '../utils/image_formats';
 
@@ -33,7 +33,7 @@ async function listEntries({fileSystem, zipArchive}, zipPath) {
   if (signature !== ZIP_SIGNATURE) {
     throw new BackupError('notZip');
   }
-  return zipArchive.listEntries(zipPath).catch(rejectWith('damagedZip'));
+  return zipArchive.listEntries(zipPath).catch(mapToBackupError('damagedZip'));
 }
 
 /**
@@ -55,7 +55,7 @@ export async function readBackupFile(
     await assertFreeSpace(fileSystem, entry.size);
     const path = await zipArchive
       .extractEntry(zipPath, entry.path, workingDirectory)
-      .catch(rejectWith('damagedZip'));
+      .catch(mapToBackupError('damagedZip'));
     // The size that an archive declares can be false.
     extractedByteCount += await fileSystem.getFileSize(path);
     assertWithinSizeLimit(extractedByteCount);

@@ -3,7 +3,7 @@ import {
   assertWithinSizeLimit,
   getLogoEntryName,
 } from '../documents/backup/archive_layout';
-import {rejectWith} from '../documents/backup/BackupError';
+import {mapToBackupError} from '../documents/backup/BackupError';
 import DatabaseSerializer from '../documents/backup/DatabaseSerializer';
 import {readSnapshot} from '../storage/snapshot';
 
@@ -16,12 +16,12 @@ async function writeDatabaseFile(
 ) {
   const serializer = new DatabaseSerializer();
   const appendText = text =>
-    fileSystem.appendText(path, text).catch(rejectWith('diskFull'));
+    fileSystem.appendText(path, text).catch(mapToBackupError('diskFull'));
   let logoUri = null;
 
   await fileSystem
     .writeText(path, serializer.serializeStart(createdAt))
-    .catch(rejectWith('diskFull'));
+    .catch(mapToBackupError('diskFull'));
   const snapshot = await readSnapshot(
     database,
     async ({type, records, fraction}) => {
@@ -61,14 +61,14 @@ export async function writeBackupFile(
         `${workingDirectory}/${getLogoEntryName(logoUri)}`,
         await fileSystem.readBase64(logoPath),
       )
-      .catch(rejectWith('diskFull'));
+      .catch(mapToBackupError('diskFull'));
   }
 
   assertWithinSizeLimit(byteCount, 'tooLargeToExport');
   await zipArchive
     .createArchive(workingDirectory, zipPath)
-    .catch(rejectWith('diskFull'));
+    .catch(mapToBackupError('diskFull'));
   // A zip's entry list is written last, so a truncated file has none.
-  await zipArchive.listEntries(zipPath).catch(rejectWith('diskFull'));
+  await zipArchive.listEntries(zipPath).catch(mapToBackupError('diskFull'));
   return snapshot;
 }

@@ -1,4 +1,5 @@
 import {toByteArray} from 'base64-js';
+import {hasSignature} from './file_signatures';
 
 const IMAGE_FORMATS = [
   {
@@ -18,8 +19,6 @@ export function detectImageFormat(base64) {
   }
   const header = toByteArray(base64.slice(0, HEADER_BASE64_LENGTH));
   return (
-    IMAGE_FORMATS.find(({signature}) =>
-      signature.every((byte, index) => header[index] === byte),
-    ) ?? null
+    IMAGE_FORMATS.find(({signature}) => hasSignature(header, signature)) ?? null
   );
 }

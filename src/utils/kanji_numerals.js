@@ -1,3 +1,5 @@
+import {sum} from 'es-toolkit/math/sum';
+
 const DIGITS = {
   〇: 0,
   一: 1,
@@ -40,10 +42,7 @@ function convertNumeral(numeral) {
   const counts = match
     .slice(1)
     .map(term => (term ? parseInt(term, 10) || 1 : 0));
-  return counts.reduce(
-    (sum, count, index) => sum + count * UNIT_VALUES[index],
-    0,
-  );
+  return sum(counts.map((count, index) => count * UNIT_VALUES[index]));
 }
 
 /**

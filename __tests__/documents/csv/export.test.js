@@ -1,5 +1,4 @@
 import fc from 'fast-check';
-import {calculateChart, getBirthInput} from '../../../src/bazi/chart';
 import {
   formatClientLine,
   formatHeaderLine,
@@ -8,6 +7,7 @@ import i18n from '../../../src/locales/i18n';
 import {toDateString, toTimeString} from '../../../src/utils/dates';
 import {listMunicipalities, listPrefectures} from '../../../src/utils/places';
 import {buildClientFields} from '../../support/builders';
+import {buildClientChart} from '../../support/charts';
 import {parseClientRows} from '../../support/csv';
 
 const BIRTHPLACES = listPrefectures().flatMap(({code: prefectureCode}) =>
@@ -19,7 +19,7 @@ const BIRTHPLACES = listPrefectures().flatMap(({code: prefectureCode}) =>
 function exportClients(language, clients) {
   const t = i18n.getFixedT(language);
   const lines = clients.map(client =>
-    formatClientLine(t, client, calculateChart(getBirthInput(client))),
+    formatClientLine(t, client, buildClientChart(client)),
   );
   return formatHeaderLine(t) + lines.join('');
 }

@@ -12,7 +12,7 @@ export default class BackupError extends Error {
 }
 
 /** Returns a rejection handler that throws a BackupError with `reason` instead. */
-export function rejectWith(reason) {
+export function mapToBackupError(reason) {
   return () => {
     throw new BackupError(reason);
   };

@@ -9,7 +9,7 @@ import {buildRecordKey} from '../../storage/keys';
 import {RECORD_TYPES} from '../../storage/record_types';
 import {TimestampSchema} from '../../storage/schemas/fields';
 import {forEachInBatches} from '../../utils/batches';
-import {BYTE_ORDER_MARK} from '../byte_order_mark';
+import {BYTE_ORDER_MARK} from '../../utils/file_signatures';
 import BackupError from './BackupError';
 import {FORMAT_NAME, REPLACEMENT_CHARACTER} from './DatabaseSerializer';
 

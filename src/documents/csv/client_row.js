@@ -6,7 +6,7 @@ import {
 } from '../../storage/schemas/client';
 import {MAX_NOTE_LENGTH, NoteFieldsSchema} from '../../storage/schemas/note';
 import {parseBirthplace} from './birthplace';
-import {IMPORT_FIELDS} from './columns';
+import {IMPORT_FIELDS, hasSeveralColumns} from './columns';
 import {
   hasLostCharacters,
   isConvertedToDate,
@@ -91,12 +91,11 @@ function readBirth({birthDate, birthTime}, addError) {
 
 /** Several note columns become one note, each part under its header. */
 function readNote(cells, {columns, mapping}, addError) {
-  const hasSeveralColumns =
-    mapping.indexOf('note') !== mapping.lastIndexOf('note');
+  const hasSeveralNotes = hasSeveralColumns(mapping, 'note');
   const parts = [];
   mapping.forEach((field, index) => {
     if (field === 'note' && cells[index]) {
-      const header = hasSeveralColumns && columns[index].header;
+      const header = hasSeveralNotes && columns[index].header;
       parts.push(header ? `${header}\n${cells[index]}` : cells[index]);
     }
   });

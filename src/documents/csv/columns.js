@@ -53,6 +53,10 @@ function matchHeader(header) {
   return (KANA_PATTERN.test(key) ? KANA_FIELDS[field] : field) ?? null;
 }
 
+export function hasSeveralColumns(mapping, field) {
+  return mapping.indexOf(field) !== mapping.lastIndexOf(field);
+}
+
 /**
  * Unmaps the columns that only resemble birth data: a 時間 after 鑑定日 is an appointment, and a
  * 都道府県 beside 郵便番号 or 出生地 is where the client lives.
@@ -61,15 +65,15 @@ function omitUnrelatedColumns(mapping, headers) {
   const keys = headers.map(foldHeader);
   const hasHomeAddress =
     keys.some(key => POSTCODE_PATTERN.test(key)) ||
-    mapping.indexOf('prefecture') !== mapping.lastIndexOf('prefecture');
-  const followsOtherDate = index =>
+    hasSeveralColumns(mapping, 'prefecture');
+  const isAfterOtherDate = index =>
     mapping[index - 1] === null &&
     DATE_PATTERN.test(keys[index - 1]) &&
     !BIRTH_PATTERN.test(keys[index - 1]);
 
   return mapping.map((field, index) => {
     const isUnrelated =
-      (field === 'birthTime' && followsOtherDate(index)) ||
+      (field === 'birthTime' && isAfterOtherDate(index)) ||
       (PLACE_FIELDS.includes(field) && hasHomeAddress);
     return isUnrelated && !BIRTH_PATTERN.test(keys[index]) ? null : field;
   });
@@ -96,9 +100,7 @@ export function findMappingErrors(mapping) {
       .filter(field => !mapping.includes(field))
       .map(field => ({code: 'missing', field})),
     ...IMPORT_FIELDS.filter(
-      field =>
-        field !== 'note' &&
-        mapping.indexOf(field) !== mapping.lastIndexOf(field),
+      field => field !== 'note' && hasSeveralColumns(mapping, field),
     ).map(field => ({code: 'repeated', field})),
   ];
 }

@@ -1,6 +1,7 @@
 import Papa from 'papaparse';
 import {POSITIONS} from '../../bazi/cycle';
 import {formatPlaceName} from '../../locales/formatters';
+import {BYTE_ORDER_MARK} from '../../utils/file_signatures';
 import {escapeTextCell} from './text_cells';
 
 const EXPORTED_FIELDS = [
@@ -22,7 +23,7 @@ function formatLine(cells) {
 /** Returns the first line of an export. Without its BOM, Japanese Excel decodes it as CP932. */
 export function formatHeaderLine(t) {
   return (
-    Papa.BYTE_ORDER_MARK +
+    BYTE_ORDER_MARK +
     formatLine([
       ...EXPORTED_FIELDS.map(field => t(`csv.fields.${field}`)),
       ...POSITIONS.map(position => t(`terms.pillar.${position}`)),

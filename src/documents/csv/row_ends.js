@@ -28,7 +28,7 @@ function createChunkScanner(firstChunk) {
   let chunkOffset = 0;
   let isQuoted = false;
   let rowHasText = false;
-  let followsText = false;
+  let isAfterText = false;
 
   return function scanChunk(bytes, isLastChunk) {
     const rowEnds = [];
@@ -38,15 +38,15 @@ function createChunkScanner(firstChunk) {
       const unit = units[index];
       if (unit === QUOTE) {
         // The quote in 5"x opens nothing.
-        isQuoted = !isQuoted && !followsText;
+        isQuoted = !isQuoted && !isAfterText;
       }
-      followsText =
+      isAfterText =
         unit > SPACE &&
         unit !== QUOTE &&
         unit !== COMMA &&
         unit !== SEMICOLON &&
         unit !== VERTICAL_BAR;
-      if (followsText) {
+      if (isAfterText) {
         rowHasText = true;
       } else if (
         (unit === LINE_FEED || unit === CARRIAGE_RETURN) &&

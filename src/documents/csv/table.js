@@ -1,9 +1,9 @@
 import {toByteArray} from 'base64-js';
-import Encoding from 'encoding-japanese';
 import {maxBy} from 'es-toolkit/array/maxBy';
 import Papa from 'papaparse';
 import {matchHeaders} from './columns';
 import CsvFileError from './CsvFileError';
+import {decodeText} from './decoding';
 import {findRowEnds} from './row_ends';
 import {parseDateCell} from './value_cells';
 
@@ -12,13 +12,7 @@ export const MAX_ROW_COUNT = 20000;
 
 const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024;
 const MAX_TITLE_ROW_COUNT = 30;
-const ENCODINGS = ['UTF16', 'UTF8', 'SJIS'];
 const DELIMITERS = [',', '\t', ';', '|'];
-// A zip archive (.xlsx, .numbers, .ods) and a compound file (.xls).
-const WORKBOOK_SIGNATURES = [
-  [0x50, 0x4b, 0x03, 0x04],
-  [0xd0, 0xcf, 0x11, 0xe0],
-];
 const WORKBOOK_NAME_PATTERN = /\.(xlsx|xlsm|numbers|ods)$/i;
 
 /** Throws a CsvFileError for a file that its `name` or `size` rules out. Either may be null. */
@@ -32,22 +26,6 @@ export function assertImportableFile({name, size}) {
   if (size === 0) {
     throw new CsvFileError('noRows');
   }
-}
-
-function decodeText(bytes) {
-  const hasSignature = signature =>
-    signature.every((byte, index) => bytes[index] === byte);
-  if (WORKBOOK_SIGNATURES.some(hasSignature)) {
-    throw new CsvFileError('workbook');
-  }
-  const text = Encoding.convert(bytes, {
-    // `convert` ignores a list of candidates.
-    from: Encoding.detect(bytes, ENCODINGS),
-    to: 'UNICODE',
-    type: 'string',
-  });
-  // One file can mix line endings, and a note must not depend on them.
-  return text.replace(/\r\n?/g, '\n');
 }
 
 /** Returns the first `maxCount` rows that are not blank, numbered as a spreadsheet shows them. */

@@ -22,13 +22,15 @@ export function formatPolarityAndElement(t, stem) {
 /** Formats the link between `dayMaster` and `tenGodGroup`, such as "Water controls Fire". */
 export function formatElementLink(t, dayMaster, tenGodGroup) {
   const {type, direction} = ELEMENT_LINKS[tenGodGroup];
-  const own = t(`terms.element.${getElement(dayMaster)}`);
-  const other = t(`terms.element.${getGroupElement(dayMaster, tenGodGroup)}`);
+  const dayMasterElement = t(`terms.element.${getElement(dayMaster)}`);
+  const groupElement = t(
+    `terms.element.${getGroupElement(dayMaster, tenGodGroup)}`,
+  );
   return t(
     `trace.elementLink.${type}`,
     direction === 'incoming'
-      ? {source: other, target: own}
-      : {source: own, target: other},
+      ? {source: groupElement, target: dayMasterElement}
+      : {source: dayMasterElement, target: groupElement},
   );
 }
 

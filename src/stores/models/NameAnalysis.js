@@ -83,9 +83,8 @@ const NameAnalysis = types
             self.overrides,
             form,
           );
-          for (const {char, offeredStrokes} of listMissingCharacters(
-            characters,
-          )) {
+          const missingCharacters = listMissingCharacters(characters);
+          for (const {char, offeredStrokes} of missingCharacters) {
             if (offeredStrokes !== null) {
               self.setStrokes(char, form, offeredStrokes);
             }

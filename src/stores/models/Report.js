@@ -1,7 +1,7 @@
+import {keyBy} from 'es-toolkit/array/keyBy';
 import {xor} from 'es-toolkit/array/xor';
 import {TimeoutError} from 'es-toolkit/error/TimeoutError';
 import {flow, getEnv, getParent, getRoot, types} from 'mobx-state-tree';
-import {BYTE_ORDER_MARK} from '../../documents/byte_order_mark';
 import {renderReportHtml} from '../../documents/report/html';
 import {REPORT_SECTIONS, buildReport} from '../../documents/report/model';
 import {renderReportText} from '../../documents/report/text';
@@ -9,6 +9,7 @@ import {formatFullName} from '../../locales/formatters';
 import {analyzeName} from '../../name_analysis/analysis';
 import {TOPIC_IDS} from '../../readings/topics';
 import {buildFileName} from '../../utils/file_names';
+import {BYTE_ORDER_MARK} from '../../utils/file_signatures';
 import ReportWording from './ReportWording';
 
 const EXPORT_FORMATS = {
@@ -101,9 +102,7 @@ const Report = types
         businessName: settings.businessName,
         logoDataUri: null,
         message: self.wording.message,
-        topicEdits: Object.fromEntries(
-          self.wording.topicEdits.map(edit => [edit.topicId, edit]),
-        ),
+        topicEdits: keyBy(self.wording.topicEdits, edit => edit.topicId),
       };
     }
 

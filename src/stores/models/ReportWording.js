@@ -1,21 +1,21 @@
 import {flow, getEnv, getParent, getRoot, types} from 'mobx-state-tree';
-import {describeReading} from '../../readings/reading';
+import {describeReadingBody} from '../../readings/reading';
 import {readTopics} from '../../readings/topics';
 import {hashChart} from '../../storage/chart_hash';
 import {createExclusiveFlow} from '../exclusive_flow';
 
 const UNEDITED_TOPIC = {isOmitted: false, headline: null, body: null};
 
-function hasOwnText({headline, body}) {
+function hasCustomText({headline, body}) {
   return headline !== null || body !== null;
 }
 
 function hasChanges(edit) {
-  return edit.isOmitted || hasOwnText(edit);
+  return edit.isOmitted || hasCustomText(edit);
 }
 
 /** Text that equals the original is stored as null, so that it follows the chart and language. */
-function toOwnText(text, originalText) {
+function toCustomText(text, originalText) {
   return text.trim() === originalText ? null : text.trim();
 }
 
@@ -35,7 +35,7 @@ const ReportWording = types
     describeTopics(t) {
       const {chart} = self.workspace;
       return readTopics(chart, getRoot(self).calendar.today).map(reading => {
-        const {title, headline, passages} = describeReading(t, reading);
+        const {title, headline, passages} = describeReadingBody(t, reading);
         const original = {headline, body: passages.join('\n\n')};
         const edit = self.getTopicEdit(reading.id);
         return {
@@ -45,7 +45,7 @@ const ReportWording = types
           body: edit.body ?? original.body,
           original,
           isOmitted: edit.isOmitted,
-          isRewritten: hasOwnText(edit),
+          isRewritten: hasCustomText(edit),
           needsReview: self.editsToReview.includes(edit),
         };
       });
@@ -68,7 +68,7 @@ const ReportWording = types
     },
 
     get rewrittenCount() {
-      return self.topicEdits.filter(hasOwnText).length;
+      return self.topicEdits.filter(hasCustomText).length;
     },
   }))
   .actions(self => {
@@ -143,8 +143,8 @@ const ReportWording = types
         self,
         function* (topic, {headline, body}) {
           yield* writeTopicEdit(topic.id, {
-            headline: toOwnText(headline, topic.original.headline),
-            body: toOwnText(body, topic.original.body),
+            headline: toCustomText(headline, topic.original.headline),
+            body: toCustomText(body, topic.original.body),
           });
         },
       ),

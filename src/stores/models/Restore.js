@@ -35,17 +35,17 @@ const Restore = types
     async function readPickedFile(pickedFile) {
       const {files} = getRoot(self);
       await assertCanCopyFile(fileSystem, pickedFile);
-      const workingDirectory = await files.createTemporaryDirectory();
       const zipPath = await files.copyPickedFile(pickedFile);
       try {
-        return await readBackupFile(getEnv(self), {
-          zipPath,
-          workingDirectory,
-          onProgress: self.setProgress,
-        });
+        return await files.runInTemporaryDirectory(workingDirectory =>
+          readBackupFile(getEnv(self), {
+            zipPath,
+            workingDirectory,
+            onProgress: self.setProgress,
+          }),
+        );
       } finally {
         await fileSystem.removePath(zipPath).catch(noop);
-        await fileSystem.removePath(workingDirectory).catch(noop);
       }
     }
 
@@ -62,10 +62,10 @@ const Restore = types
     }
 
     async function writeCandidate({createdAt, recordsByType, logo}) {
-      const {logoDirectory} = getRoot(self).settings;
+      const {settings} = getRoot(self);
       const logoUri = logo && `${createUuid()}.${logo.extension}`;
       const now = createTimestamp(self);
-      const settings = {
+      const settingsRecord = {
         businessName: null,
         calculationMethod: DEFAULT_CALCULATION_METHOD,
         ...recordsByType.settings[0],
@@ -75,26 +75,22 @@ const Restore = types
       };
       try {
         if (logo) {
-          await fileSystem.makeDirectory(logoDirectory);
-          await fileSystem.writeBase64(
-            `${logoDirectory}/${logoUri}`,
-            logo.base64,
-          );
+          await settings.writeLogoFile(logoUri, logo.base64);
         }
         await switchGeneration(
           database,
-          {...recordsByType, settings: [settings]},
+          {...recordsByType, settings: [settingsRecord]},
           fraction => self.setProgress(fraction * WRITE_PROGRESS_SHARE),
         );
       } catch (error) {
         if (logo) {
-          await fileSystem.removePath(`${logoDirectory}/${logoUri}`);
+          await fileSystem.removePath(settings.buildLogoPath(logoUri));
         }
         throw error;
       }
     }
 
-    function reset() {
+    function resetState() {
       self.status = 'idle';
       self.candidate = null;
     }
@@ -117,7 +113,7 @@ const Restore = types
         try {
           const pickedFile = yield documentPicker.pickFile();
           if (!pickedFile) {
-            reset();
+            resetState();
             return {status: 'cancelled'};
           }
           self.status = 'validating';
@@ -127,7 +123,7 @@ const Restore = types
           self.status = 'confirming';
           return {status: 'validated'};
         } catch (error) {
-          reset();
+          resetState();
           const {reason, location} =
             error instanceof BackupError ? error : {reason: 'unreadableFile'};
           return {status: 'failed', reason, location};
@@ -136,7 +132,7 @@ const Restore = types
 
       discardCandidate() {
         if (self.status === 'confirming') {
-          reset();
+          resetState();
         }
       },
 
@@ -167,7 +163,7 @@ const Restore = types
         if (root.status === 'ready') {
           yield root.settings.removeUnusedLogos().catch(noop);
         }
-        reset();
+        resetState();
         return {status: 'completed'};
       }),
     };

@@ -15,7 +15,7 @@ const LABELS_HEIGHT = 36;
 const CAPTION_HEIGHT = 11;
 const LINE_AREA_HEIGHT = 76;
 
-function renderTile({character, element, caption}, index) {
+function renderSvgTile({character, element, caption}, index) {
   return markup`
     <g class="${element ?? 'unknown'}" transform="translate(${index * TILE_PITCH} 0)">
       <rect class="tinted" width="${tileSize}" height="${tileSize}" rx="8"/>
@@ -34,7 +34,7 @@ function renderPillar(
       <rect class="frame" x="${-TILE_MARGIN}" width="${width}" height="${height}" rx="10"/>
       <text class="muted" x="${centerX}" y="${labelsY + 13}" font-size="10">${label}</text>
       <text class="emphasized" x="${centerX}" y="${labelsY + 28}" font-size="11">${stemRole}</text>
-      <g transform="translate(0 ${tilesY})">${tiles.map(renderTile)}</g>
+      <g transform="translate(0 ${tilesY})">${tiles.map(renderSvgTile)}</g>
     </g>`;
 }
 

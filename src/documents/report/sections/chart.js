@@ -3,6 +3,7 @@ import {ELEMENTS, getElement} from '../../../bazi/elements';
 import {getElementPercent, isNearBalanced} from '../../../bazi/strength';
 import {getElementGroup} from '../../../bazi/ten_gods';
 import {formatStrength, joinParts} from '../../../locales/formatters';
+import {formatPercent} from '../../../readings/basis';
 import {describeBoundaryNotices} from '../../../readings/chart_conditions';
 import {formatNamedCharacter} from '../../../readings/chart_pair';
 import {
@@ -91,7 +92,7 @@ function buildElementShare(t, chart, element) {
       ? t('board.diagram.dayMaster')
       : t(`terms.tenGodGroup.${getElementGroup(chart.dayMaster, element)}`),
     percent,
-    percentLabel: `${percent.toFixed(1)}%`,
+    percentLabel: formatPercent(percent),
   };
 }
 

@@ -1,5 +1,6 @@
 import {DISPLAY_POSITIONS} from '../../../bazi/cycle';
 import {formatFullName} from '../../../locales/formatters';
+import {joinBasisTexts} from '../../../readings/basis';
 import {
   describePairRelation,
   describeUnknownHours,
@@ -37,7 +38,7 @@ function buildSummaryBlocks(t, {title, passages}) {
     passages.map(({text, basis}) =>
       buildPassage({
         paragraphs: [text],
-        basis: t('basis.line', {items: basis.join(t('basis.separator'))}),
+        basis: joinBasisTexts(t, basis),
       }),
     ),
   );

@@ -1,17 +1,8 @@
 import {flattenObject} from 'es-toolkit/object/flattenObject';
-import {buildSeededBirths} from '../../dev/samples/births';
-import {calculateChart} from '../../src/bazi/chart';
 
 // A missing key is returned as the key itself, and a missing value leaves its placeholder.
 const UNRESOLVED_PATTERN =
   /^$|\b(name|compare|compatibility|terms)\.\w|\{\{|undefined|NaN/;
-
-/** Returns the charts of 1,000 seeded births, with or without their birth times. */
-export function buildSeededCharts(hasBirthTime) {
-  return buildSeededBirths(1000).map(birth =>
-    calculateChart(hasBirthTime ? birth : {...birth, birthTime: null}),
-  );
-}
 
 /** Returns the strings anywhere in `description` that did not resolve to text. */
 export function listUnresolvedTexts(description) {

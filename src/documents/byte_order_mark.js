@@ -1,1 +1,0 @@
-export const BYTE_ORDER_MARK = '\uFEFF';
