@@ -4,17 +4,23 @@ import * as v from 'valibot';
 import {isCalendarDate, isSupportedDate} from '../../utils/dates';
 import {isBlank, isWithinLength} from '../../utils/text';
 
-// One spelling only, because timestamps are ordered as text.
-const TIMESTAMP_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/;
+const TIMESTAMP_LENGTH = 'YYYY-MM-DDTHH:mm:ss.sssZ'.length;
+// Matches the days 1 to 28, which every month has.
+const COMMON_TIMESTAMP_PATTERN =
+  /^\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|1\d|2[0-8])T(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d{3}Z$/;
+
+/** Accepts only the output of toISOString, because timestamps are ordered as text. */
+function isTimestamp(text) {
+  // The pattern is faster than parsing, and a launch checks three timestamps for each client.
+  return (
+    COMMON_TIMESTAMP_PATTERN.test(text) ||
+    (text.length === TIMESTAMP_LENGTH && new Date(text).toJSON() === text)
+  );
+}
 
 export const UuidSchema = v.pipe(v.string(), v.uuid());
 
-export const TimestampSchema = v.pipe(
-  v.string(),
-  v.check(
-    text => TIMESTAMP_PATTERN.test(text) && !Number.isNaN(Date.parse(text)),
-  ),
-);
+export const TimestampSchema = v.pipe(v.string(), v.check(isTimestamp));
 
 export const DateSchema = v.config(
   v.pipe(
