@@ -6,7 +6,7 @@ import {
   toTimeString,
   toWallTime,
 } from '../../src/utils/dates';
-import {pickElement, pickInteger} from '../../src/utils/sampling';
+import {pickInteger, pickItem} from '../../src/utils/sampling';
 import {createSeededRandom} from './random';
 
 const RANGE_MINUTES =
@@ -22,7 +22,7 @@ export function buildSeededBirths(count, seed = 1) {
     return {
       birthDate: toDateString(wallTime),
       birthTime: toTimeString(wallTime),
-      sex: pickElement(random, ['female', 'male']),
+      sex: pickItem(random, ['female', 'male']),
       longitude:
         LONGITUDES.west + random() * (LONGITUDES.east - LONGITUDES.west),
     };

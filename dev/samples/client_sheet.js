@@ -1,10 +1,6 @@
 import {MS_PER_DAY, toDateString} from '../../src/utils/dates';
-import {
-  getPlace,
-  listMunicipalities,
-  listPrefectures,
-} from '../../src/utils/places';
-import {pickElement, pickInteger} from '../../src/utils/sampling';
+import {getPlace, listAllMunicipalities} from '../../src/utils/places';
+import {pickInteger, pickItem} from '../../src/utils/sampling';
 import {createSeededRandom} from './random';
 import {FAMILY_NAMES, GIVEN_NAMES, NOTE_SENTENCES} from './sample_text';
 
@@ -28,20 +24,18 @@ export const SAMPLE_SHEET = [
 /** Returns the CSV text of `rowCount` distinct, valid clients, each with an address and a note. */
 export function buildSampleSheet(rowCount, seed = 1) {
   const random = createSeededRandom(seed);
-  const municipalities = listPrefectures().flatMap(({code}) =>
-    listMunicipalities(code),
-  );
+  const municipalities = listAllMunicipalities();
   const lines = Array.from({length: rowCount}, (_, index) => {
-    const [familyName, kana] = pickElement(random, FAMILY_NAMES);
-    const {name, prefectureCode} = pickElement(random, municipalities);
+    const [familyName, kana] = pickItem(random, FAMILY_NAMES);
+    const {name, prefectureCode} = pickItem(random, municipalities);
     return [
-      `${familyName} ${pickElement(random, GIVEN_NAMES.female)}`,
+      `${familyName} ${pickItem(random, GIVEN_NAMES.female)}`,
       kana,
       '女',
       toDateString(index * MS_PER_DAY).replace(/-0?/g, '/'),
       `${pickInteger(random, 24)}時${pickInteger(random, 60)}分`,
       `${getPlace(prefectureCode).name}${name}本町${index + 1}`,
-      pickElement(random, NOTE_SENTENCES),
+      pickItem(random, NOTE_SENTENCES),
     ].join(',');
   });
   return [HEADER_LINE, ...lines].join('\r\n');

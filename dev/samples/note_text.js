@@ -1,4 +1,4 @@
-import {pickElement, pickInteger} from '../../src/utils/sampling';
+import {pickInteger, pickItem} from '../../src/utils/sampling';
 import {NOTE_SENTENCES} from './sample_text';
 
 const FIXED_SENTENCE_RATE = 0.1;
@@ -36,7 +36,7 @@ const OUTCOMES = [
 
 /** Returns one of several million sentences. */
 function buildNoteSentence(random) {
-  const pickPhrase = phrases => pickElement(random, phrases);
+  const pickPhrase = phrases => pickItem(random, phrases);
   if (random() < FIXED_SENTENCE_RATE) {
     return pickPhrase(NOTE_SENTENCES);
   }

@@ -7,8 +7,8 @@ import {
   toTimeString,
   toWallTime,
 } from '../../src/utils/dates';
-import {listMunicipalities, listPrefectures} from '../../src/utils/places';
-import {pickElement, pickInteger} from '../../src/utils/sampling';
+import {listAllMunicipalities} from '../../src/utils/places';
+import {pickInteger, pickItem} from '../../src/utils/sampling';
 import {buildNoteText} from './note_text';
 import {createSeededRandom, createSeededUuid} from './random';
 import {
@@ -26,23 +26,21 @@ const EARLIEST_BIRTH = toWallTime('1940-01-01');
 const BIRTH_RANGE_MINUTES = 68 * 365 * 24 * 60;
 const UNKNOWN_TIME_RATE = 0.2;
 
-const municipalities = listPrefectures().flatMap(({code}) =>
-  listMunicipalities(code),
-);
+const municipalities = listAllMunicipalities();
 
 function pickClientRow(random) {
-  const [familyName, familyNameKana] = pickElement(random, FAMILY_NAMES);
-  const sex = pickElement(random, SEXES);
+  const [familyName, familyNameKana] = pickItem(random, FAMILY_NAMES);
+  const sex = pickItem(random, SEXES);
   const birth =
     EARLIEST_BIRTH + pickInteger(random, BIRTH_RANGE_MINUTES) * MS_PER_MINUTE;
   return [
     familyName,
-    pickElement(random, GIVEN_NAMES[sex]),
+    pickItem(random, GIVEN_NAMES[sex]),
     familyNameKana,
     sex,
     toDateString(birth),
     random() < UNKNOWN_TIME_RATE ? null : toTimeString(birth),
-    pickElement(random, municipalities).code,
+    pickItem(random, municipalities).code,
   ];
 }
 
@@ -86,7 +84,7 @@ function buildClientEntries(random, clientIndex, now) {
     id: createSeededUuid(random),
     clientId,
     body: isFeatured
-      ? pickElement(random, NOTE_SENTENCES)
+      ? pickItem(random, NOTE_SENTENCES)
       : buildNoteText(random, NOTE_LENGTH),
     createdAt,
     updatedAt: createdAt,
@@ -95,7 +93,7 @@ function buildClientEntries(random, clientIndex, now) {
     id: createSeededUuid(random),
     clientId,
     date: createdAt.slice(0, 10),
-    summary: pickElement(random, READING_SUMMARIES),
+    summary: pickItem(random, READING_SUMMARIES),
     partnerClientId: null,
     createdAt,
   }));

@@ -1,4 +1,4 @@
-import {toEpochDay, toWallTime} from '../utils/dates';
+import {parseEpochDay} from '../utils/dates';
 import {getLongitude} from '../utils/places';
 import {completeCalculationMethod} from './calculation_method';
 import {getVoidBranches} from './cycle';
@@ -65,7 +65,7 @@ export function calculateChart(
   const {year, month} = getTermPillars(termEntry);
   const {day, hour} = solarTime
     ? getTimePillars(solarTime.wallTime, lateRatHour)
-    : {day: getDayPillar(toEpochDay(toWallTime(birthDate))), hour: null};
+    : {day: getDayPillar(parseEpochDay(birthDate)), hour: null};
 
   const dayMaster = day.stem;
   const voidBranches = getVoidBranches(day);

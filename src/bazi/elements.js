@@ -1,3 +1,4 @@
+import {floorMod} from '../utils/math';
 import {getCharacterIndex} from './cycle';
 
 /** In generating order: each element generates the next and controls the one after that. */
@@ -37,8 +38,8 @@ export function advanceElement(element, stepCount) {
 
 /** Returns the steps from `source` to `target` in the generating order: 1 generates, 2 controls. */
 export function countElementSteps(source, target) {
-  return (
-    (ELEMENTS.indexOf(target) - ELEMENTS.indexOf(source) + ELEMENTS.length) %
-    ELEMENTS.length
+  return floorMod(
+    ELEMENTS.indexOf(target) - ELEMENTS.indexOf(source),
+    ELEMENTS.length,
   );
 }

@@ -1,5 +1,5 @@
 import {range} from 'es-toolkit/math/range';
-import {MS_PER_DAY, calculateAge} from '../utils/dates';
+import {MONTHS_PER_YEAR, MS_PER_DAY, calculateAge} from '../utils/dates';
 import {getCycleIndex, getCyclePillar} from './cycle';
 import {getPolarity} from './elements';
 
@@ -8,7 +8,6 @@ export const LISTED_PERIOD_COUNT = 10;
 export const DAYS_PER_LUCK_YEAR = 3;
 
 const LISTED_PERIOD_NUMBERS = range(1, LISTED_PERIOD_COUNT + 1);
-const MONTHS_PER_YEAR = 12;
 const MS_PER_LUCK_MONTH = (DAYS_PER_LUCK_YEAR * MS_PER_DAY) / MONTHS_PER_YEAR;
 const CYCLE_STEPS = {forward: 1, backward: -1};
 const START_AGE_ROUNDERS = {

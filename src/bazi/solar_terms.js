@@ -1,9 +1,8 @@
 import solarTerms from '../data/solar_terms.json';
-import {MS_PER_MINUTE} from '../utils/dates';
+import {MONTHS_PER_YEAR, MS_PER_MINUTE} from '../utils/dates';
 
 const FIRST_YEAR = solarTerms[0].year;
 const LAST_YEAR = FIRST_YEAR + solarTerms.length - 1;
-const MONTHS_PER_YEAR = 12;
 
 /**
  * Returns the entry of the month-opening term (節) in the calendar month `monthNumber`, which is

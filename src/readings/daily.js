@@ -2,7 +2,12 @@ import {range} from 'es-toolkit/math/range';
 import {buildPeriodPillar} from '../bazi/period_pillar';
 import {getDayPillar} from '../bazi/pillars';
 import {findRelationsBetween, getRelationTypes} from '../bazi/relations';
-import {MS_PER_DAY, toDateString, toEpochDay, toWallTime} from '../utils/dates';
+import {
+  MS_PER_DAY,
+  parseEpochDay,
+  toDateString,
+  toWallTime,
+} from '../utils/dates';
 import {scorePeriod} from './period_scores';
 
 const DAYS_PER_WEEK = 7;
@@ -12,10 +17,7 @@ const DAYS_PER_WEEK = 7;
  * pillar. Each kind of passage has its own subject, so that any of them can appear together.
  */
 export function buildDayReading(chart, date) {
-  const pillar = buildPeriodPillar(
-    chart,
-    getDayPillar(toEpochDay(toWallTime(date))),
-  );
+  const pillar = buildPeriodPillar(chart, getDayPillar(parseEpochDay(date)));
   const {stem, branch} = chart.pillars.day;
   const hasStemCombination = getRelationTypes(stem, pillar.stem).includes(
     'stemCombination',

@@ -60,10 +60,9 @@ export default class AutosaveBuffer {
   }
 
   discardChanges(shouldDiscardKey) {
+    const keys = Array.from(this.changes.keys()).filter(shouldDiscardKey);
     runInAction(() => {
-      for (const key of Array.from(this.changes.keys()).filter(
-        shouldDiscardKey,
-      )) {
+      for (const key of keys) {
         this.changes.delete(key);
         this.failedKeys.delete(key);
       }

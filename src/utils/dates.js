@@ -5,6 +5,7 @@
 export const MS_PER_MINUTE = 60000;
 export const MS_PER_HOUR = 60 * MS_PER_MINUTE;
 export const MS_PER_DAY = 24 * MS_PER_HOUR;
+export const MONTHS_PER_YEAR = 12;
 export const JST_OFFSET_MS = 9 * MS_PER_HOUR;
 
 export const MIN_DATE = '1900-01-01';
@@ -27,6 +28,11 @@ export function toTimeString(wallTime) {
 /** Returns the number of days from 1970-01-01 to the date of `wallTime`. */
 export function toEpochDay(wallTime) {
   return Math.floor(wallTime / MS_PER_DAY);
+}
+
+/** Returns the number of days from 1970-01-01 to `date`. */
+export function parseEpochDay(date) {
+  return toEpochDay(toWallTime(date));
 }
 
 /** Returns the UTC+9 clock reading at `instantUtc`. */

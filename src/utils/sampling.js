@@ -5,14 +5,14 @@ export function pickInteger(random, count) {
   return Math.floor(random() * count);
 }
 
-export function pickElement(random, elements) {
-  return elements[pickInteger(random, elements.length)];
+export function pickItem(random, items) {
+  return items[pickInteger(random, items.length)];
 }
 
-/** Returns a copy of `elements` in random order. */
-export function shuffleElements(random, elements) {
-  return elements
-    .map(element => ({element, sortKey: random()}))
+/** Returns a copy of `items` in random order. */
+export function shuffleItems(random, items) {
+  return items
+    .map(item => ({item, sortKey: random()}))
     .sort((first, second) => first.sortKey - second.sortKey)
-    .map(({element}) => element);
+    .map(({item}) => item);
 }

@@ -1,3 +1,4 @@
+import {isForeignPlace} from './foreign_places';
 import {normalizePlaceCell} from './place_cells';
 import {matchMunicipalities, matchPrefecture} from './place_index';
 
@@ -7,11 +8,6 @@ const CITY_NAME_PATTERN = /[市区]$/;
 const CITY_WORD_PATTERN = /^(city|shi)(\s|,|$)/i;
 // A misspelled or former prefecture, such as 大阪県 or 東京府.
 const PREFECTURE_PATTERN = /^[^郡市区町村]{2,3}[県府](?![郡市町村])/;
-const FOREIGN_PLACE_PATTERN =
-  /^(海外|中国|台湾|韓国|北?朝鮮|満[州洲]|米国|英国|[ァ-ヺ][ァ-ヺー])/;
-// These have the form of an abolished Japanese city, so only a list tells them apart.
-const FOREIGN_CITY_PATTERN =
-  /^(.{2,3}(省|特別市|広域市)|香港|(台[北中南東]|新[北竹京]|高雄|桃園|基隆|嘉義|花蓮|[北南]京|上海|天津|重慶|大連|旅順|瀋陽|奉天|長春|吉林|哈爾[浜濱]|青島|[蘇杭広福光]州|武漢|西安|成都|深圳|厦門|釜山|仁川|大邱|蔚山|京城|平壌)市)/;
 
 /** Returns the city or ward among `places`, which share a name, when it is the only one. */
 function findSoleCity(places) {
@@ -28,8 +24,7 @@ function canBeMunicipality(text) {
   return (
     MUNICIPALITY_PATTERN.test(text) &&
     !PREFECTURE_PATTERN.test(text) &&
-    !FOREIGN_PLACE_PATTERN.test(text) &&
-    !FOREIGN_CITY_PATTERN.test(text)
+    !isForeignPlace(text)
   );
 }
 

@@ -14,7 +14,7 @@ import {
   TEN_GOD_GROUPS,
   TEN_GODS_BY_GROUP,
 } from '../../bazi/ten_gods';
-import {pickElement, shuffleElements} from '../../utils/sampling';
+import {pickItem, shuffleItems} from '../../utils/sampling';
 
 const PILLAR_FIELDS = {
   stem: 'stem',
@@ -46,12 +46,12 @@ function listPairedDistractors(random, pairs, answer) {
   );
   return [
     ...without(answerPair, answer),
-    ...shuffleElements(random, otherPairs).flat(),
+    ...shuffleItems(random, otherPairs).flat(),
   ];
 }
 
 function buildElementPolarityQuestion(chart, random) {
-  const subject = buildSubject(chart, pickElement(random, POSITIONS), 'stem');
+  const subject = buildSubject(chart, pickItem(random, POSITIONS), 'stem');
   return {
     subjects: [subject],
     answer: subject.character,
@@ -60,7 +60,7 @@ function buildElementPolarityQuestion(chart, random) {
 }
 
 function buildElementCycleQuestion(chart, random) {
-  const tenGodGroup = pickElement(random, without(TEN_GOD_GROUPS, 'companion'));
+  const tenGodGroup = pickItem(random, without(TEN_GOD_GROUPS, 'companion'));
   const answer = getGroupElement(chart.dayMaster, tenGodGroup);
   return {
     tenGodGroup,
@@ -71,7 +71,7 @@ function buildElementCycleQuestion(chart, random) {
 }
 
 function buildTenGodQuestion(chart, random) {
-  const subject = pickElement(random, [
+  const subject = pickItem(random, [
     ...without(POSITIONS, 'day').map(position =>
       buildSubject(chart, position, 'stem'),
     ),
@@ -90,11 +90,11 @@ function buildTenGodQuestion(chart, random) {
 }
 
 function buildHiddenStemQuestion(chart, random) {
-  const position = pickElement(random, POSITIONS);
+  const position = pickItem(random, POSITIONS);
   const {hiddenStems, activeHiddenStem} = chart.pillars[position];
   const stems = union(
     hiddenStems.map(part => part.stem),
-    shuffleElements(random, STEMS),
+    shuffleItems(random, STEMS),
   );
   return {
     subjects: [buildSubject(chart, position, 'branch')],
@@ -111,14 +111,14 @@ function buildVoidBranchesQuestion(chart, random) {
       buildSubject(chart, 'day', 'branch'),
     ],
     answer,
-    distractors: shuffleElements(random, without(VOID_PAIRS, answer)),
+    distractors: shuffleItems(random, without(VOID_PAIRS, answer)),
   };
 }
 
 function buildRelationPartnerQuestion(chart, random) {
-  const relationType = pickElement(random, PARTNER_RELATION_TYPES);
+  const relationType = pickItem(random, PARTNER_RELATION_TYPES);
   const source = relationType === 'stemCombination' ? 'stem' : 'branch';
-  const subject = buildSubject(chart, pickElement(random, POSITIONS), source);
+  const subject = buildSubject(chart, pickItem(random, POSITIONS), source);
   const [[answer], otherCharacters] = partition(
     source === 'stem' ? STEMS : BRANCHES,
     character =>
@@ -128,7 +128,7 @@ function buildRelationPartnerQuestion(chart, random) {
     relationType,
     subjects: [subject],
     answer,
-    distractors: shuffleElements(
+    distractors: shuffleItems(
       random,
       without(otherCharacters, subject.character),
     ),
@@ -142,7 +142,7 @@ function listBranchRelations(chart) {
 }
 
 function buildRelationTypeQuestion(chart, random) {
-  const {type, positions, characters} = pickElement(
+  const {type, positions, characters} = pickItem(
     random,
     listBranchRelations(chart),
   );
@@ -156,7 +156,7 @@ function buildRelationTypeQuestion(chart, random) {
       buildSubject(chart, position, 'branch'),
     ),
     answer: type,
-    distractors: shuffleElements(random, absentTypes),
+    distractors: shuffleItems(random, absentTypes),
   };
 }
 

@@ -6,7 +6,7 @@ import {
   toWallTime,
 } from '../../utils/dates';
 import {listPrefectures} from '../../utils/places';
-import {pickElement, pickInteger, shuffleElements} from '../../utils/sampling';
+import {pickInteger, pickItem, shuffleItems} from '../../utils/sampling';
 import {canBuildQuestion, QUESTION_BUILDERS} from './question_kinds';
 
 const DISTRACTOR_COUNT = 3;
@@ -25,11 +25,11 @@ function pickBirth(random) {
   const wallTime =
     FIRST_BIRTH_WALL_TIME +
     pickInteger(random, BIRTH_RANGE_MINUTES) * MS_PER_MINUTE;
-  const prefecture = pickElement(random, listPrefectures());
+  const prefecture = pickItem(random, listPrefectures());
   return {
     birthDate: toDateString(wallTime),
     birthTime: toTimeString(wallTime),
-    sex: pickElement(random, ['female', 'male']),
+    sex: pickItem(random, ['female', 'male']),
     prefectureCode: prefecture.code,
     longitude: prefecture.longitude,
   };
@@ -46,14 +46,14 @@ function pickBirth(random) {
 export function generateQuestion(random, topic, calculationMethod) {
   const birth = pickBirth(random);
   const chart = calculateChart(birth, calculationMethod);
-  const kind = pickElement(
+  const kind = pickItem(
     random,
     KINDS_BY_TOPIC[topic].filter(candidate =>
       canBuildQuestion(chart, candidate),
     ),
   );
   const {distractors, ...question} = QUESTION_BUILDERS[kind](chart, random);
-  const choices = shuffleElements(random, [
+  const choices = shuffleItems(random, [
     question.answer,
     ...distractors.slice(0, DISTRACTOR_COUNT),
   ]);

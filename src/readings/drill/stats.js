@@ -1,14 +1,12 @@
 import {sumBy} from 'es-toolkit/math/sumBy';
-import {toEpochDay, toWallTime} from '../../utils/dates';
+import {parseEpochDay} from '../../utils/dates';
 
 /** Counts the consecutive dates with an answer that end on `today` or the day before. */
 function countStreakDays(stats, today) {
   const answeredDays = new Set(
-    stats
-      .filter(stat => stat.asked > 0)
-      .map(stat => toEpochDay(toWallTime(stat.date))),
+    stats.filter(stat => stat.asked > 0).map(stat => parseEpochDay(stat.date)),
   );
-  const currentDay = toEpochDay(toWallTime(today));
+  const currentDay = parseEpochDay(today);
   const lastDay = answeredDays.has(currentDay) ? currentDay : currentDay - 1;
   let dayCount = 0;
   while (answeredDays.has(lastDay - dayCount)) {

@@ -3,7 +3,7 @@ import {attemptAsync} from 'es-toolkit/util/attemptAsync';
 import {reaction} from 'mobx';
 import {addDisposer, flow, getEnv, getRoot, types} from 'mobx-state-tree';
 import {getBirthInput} from '../../bazi/chart';
-import {hashChartInputs} from '../../storage/chart_cache';
+import {hashChartInputs} from '../../storage/chart_hash';
 import {createExclusiveFlow} from '../exclusive_flow';
 import Journal from './Journal';
 import NameAnalysis from './NameAnalysis';
