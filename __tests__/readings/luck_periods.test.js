@@ -1,9 +1,8 @@
-import {buildSeededBirths} from '../../dev/samples/births';
-import {calculateChart} from '../../src/bazi/chart';
 import i18n from '../../src/locales/i18n';
 import {buildLuckReadings} from '../../src/readings/luck_periods';
+import {buildSeededCharts} from '../support/charts';
 
-const charts = buildSeededBirths(300).map(birth => calculateChart(birth));
+const charts = buildSeededCharts(300);
 
 function listRepeatedPassages(t, chart) {
   const passages = buildLuckReadings(chart, '2027-01-08')

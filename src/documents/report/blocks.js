@@ -33,11 +33,6 @@ export function buildElementTile(t, element) {
   };
 }
 
-/** Returns the ten god of the stem of a natal `pillar`, or the name of the day master. */
-export function describeStemRole(t, {stemTenGod}) {
-  return stemTenGod ? t(`terms.tenGod.${stemTenGod}`) : t('terms.dayMaster');
-}
-
 /** Running text, with an optional `label` and `headline` above and a `basis` line below. */
 export function buildPassage({label, headline, paragraphs, basis}) {
   return {type: 'passage', label, headline, paragraphs, basis};

@@ -6,13 +6,13 @@ import {formatStrength, joinParts} from '../../../locales/formatters';
 import {formatPercent} from '../../../readings/basis';
 import {describeBoundaryNotices} from '../../../readings/chart_conditions';
 import {formatNamedCharacter} from '../../../readings/chart_pair';
+import {describeStemRole} from '../../../readings/stem_role';
 import {
   MISSING_VALUE,
   buildElementTile,
   buildFootnotes,
   buildNotice,
   buildTile,
-  describeStemRole,
 } from '../blocks';
 import {listMethodFacts, listTimeFacts} from './conditions';
 

@@ -11,12 +11,8 @@ import {
   describeCompatibility,
   readCompatibility,
 } from '../../../readings/compatibility';
-import {
-  addHeading,
-  buildPassage,
-  buildPillarTiles,
-  describeStemRole,
-} from '../blocks';
+import {describeStemRole} from '../../../readings/stem_role';
+import {addHeading, buildPassage, buildPillarTiles} from '../blocks';
 
 function buildSide(t, {client, chart: {pillars}}) {
   return {
