@@ -1,23 +1,19 @@
 import {calculateChart} from '../../src/bazi/chart';
-import {readMarriage} from '../../src/readings/marriage';
+import {findBondYears, readMarriage} from '../../src/readings/marriage';
 import {buildChart} from '../support/charts';
 
 const TODAY = '2027-01-08';
 const chart = buildChart();
 
-function listBondYears(firstYear) {
-  return readMarriage(chart, `${firstYear}-01-08`).bondYears;
-}
-
-describe('the search for bond years', () => {
+describe('findBondYears', () => {
   it('finds the years with 3 points or more among 30', () => {
-    expect(listBondYears(2027).map(({year}) => year)).toEqual([
+    expect(findBondYears(chart, 2027).map(({year}) => year)).toEqual([
       2027, 2037, 2039, 2048, 2049,
     ]);
   });
 
   it('keeps every matching rule as a reason', () => {
-    expect(listBondYears(2027)[0].reasons).toEqual([
+    expect(findBondYears(chart, 2027)[0].reasons).toEqual([
       {type: 'spouseStarBranch', characters: ['未'], points: 1},
       {type: 'stemCombination', characters: ['丁', '壬'], points: 2},
     ]);
@@ -29,18 +25,18 @@ describe('the search for bond years', () => {
   ])(
     'from %i includes the thirtieth year, %i, and no later one',
     (firstYear, expected) => {
-      expect(listBondYears(firstYear).at(-1).year).toBe(expected);
+      expect(findBondYears(chart, firstYear).at(-1).year).toBe(expected);
     },
   );
 
   it('gives the age reached in each year', () => {
-    expect(listBondYears(2027).map(({age}) => age)).toEqual([
+    expect(findBondYears(chart, 2027).map(({age}) => age)).toEqual([
       39, 49, 51, 60, 61,
     ]);
   });
 
   it('marks a void year', () => {
-    expect(listBondYears(2018)[0]).toMatchObject({
+    expect(findBondYears(chart, 2018)[0]).toMatchObject({
       year: 2018,
       branch: '戌',
       isVoid: true,

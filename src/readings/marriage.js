@@ -71,20 +71,25 @@ function scoreYears(chart, firstYear) {
   });
 }
 
+/** Returns the bond years of `chart` among the 30 that start with `firstYear`. */
+export function findBondYears(chart, firstYear) {
+  return scoreYears(chart, firstYear).filter(year => year.isBondYear);
+}
+
 /**
  * Returns the marriage reading of `chart` on `today` ('YYYY-MM-DD'): the spouse `profile` for
  * describeReading, all 30 scored `years`, and the `bondYears` among them.
  */
 export function readMarriage(chart, today) {
-  const years = scoreYears(chart, getFirstReadingYear(chart, today));
+  const firstYear = getFirstReadingYear(chart, today);
   return {
     profile: buildReading('marriage.profile', {
       partner: [getTenGodFact(chart, 'day', 'activeHiddenStem')],
       partnership: [getSpouseStarLevelFact(chart)],
       setting: [getSpouseStarPositionFact(chart)],
     }),
-    years,
-    bondYears: years.filter(year => year.isBondYear),
+    years: scoreYears(chart, firstYear),
+    bondYears: findBondYears(chart, firstYear),
   };
 }
 
