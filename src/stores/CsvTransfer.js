@@ -1,6 +1,6 @@
-import {memoize} from 'es-toolkit/function/memoize';
 import {flow, getEnv, getRoot, types} from 'mobx-state-tree';
 import {formatClientLine, formatHeaderLine} from '../documents/csv/export';
+import {addTemplateCache} from '../locales/template_cache';
 import {forEachInBatches} from '../utils/batches';
 import {buildFileName} from '../utils/file_names';
 import CsvImporter from './models/CsvImporter';
@@ -25,8 +25,7 @@ const CsvTransfer = types
       root.subscription.assertCanUse('csvExport');
       self.exportProgress = 0;
       try {
-        // Every line repeats the same few keys, and a lookup takes longer than a chart.
-        const translateKey = memoize(t);
+        const translateKey = addTemplateCache(t);
         const lines = [formatHeaderLine(t)];
         yield forEachInBatches(
           root.clients.sorted,

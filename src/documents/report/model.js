@@ -1,5 +1,4 @@
 // A report is plain data whose text is final. html.js and text.js only lay it out.
-import {memoize} from 'es-toolkit/function/memoize';
 import {
   formatBirthDateTime,
   formatDate,
@@ -7,6 +6,7 @@ import {
   formatPlaceName,
   joinParts,
 } from '../../locales/formatters';
+import {addTemplateCache} from '../../locales/template_cache';
 import {buildBalanceBlocks, buildChartBlocks} from './sections/chart';
 import {buildCompatibilityBlocks} from './sections/compatibility';
 import {buildConditionBlocks} from './sections/conditions';
@@ -48,12 +48,6 @@ const BLOCK_BUILDERS = {
   message: buildMessageBlocks,
   conditions: buildConditionBlocks,
 };
-
-/** Translation is most of the cost of a report, and half of its lookups repeat an earlier key. */
-function memoizeTranslator(t) {
-  const translateKey = memoize(key => t(key));
-  return (key, options) => (options ? t(key, options) : translateKey(key));
-}
 
 function formatBirthplace(t, {prefectureCode, municipalityCode}) {
   const prefecture = formatPlaceName(t, prefectureCode);
@@ -100,7 +94,7 @@ function buildHeader({t, today, client, businessName, logoDataUri}) {
  *   body keeps the original.
  */
 export function buildReport(input) {
-  const t = memoizeTranslator(input.t);
+  const t = addTemplateCache(input.t);
   const chosenIds = REPORT_SECTIONS.filter(id => input.sections.includes(id));
   return {
     language: t('format.language'),

@@ -1,6 +1,7 @@
 import {flattenObject} from 'es-toolkit/object/flattenObject';
 import i18n from '../../src/locales/i18n';
 import {LANGUAGES} from '../../src/locales/languages';
+import {addTemplateCache} from '../../src/locales/template_cache';
 
 function buildOptions(template, value) {
   const names = Array.from(template.matchAll(/{{(\w+)}}/g), match => match[1]);
@@ -8,7 +9,7 @@ function buildOptions(template, value) {
 }
 
 describe.each(LANGUAGES)('the cached translator of %s', language => {
-  const t = i18n.getFixedT(language);
+  const t = addTemplateCache(i18n.getFixedT(language));
   const templatesByKey = flattenObject(
     i18n.getResourceBundle(language, 'translation'),
   );
