@@ -1,5 +1,5 @@
 import {SAMPLE_SHEET, buildSampleSheet} from '../../dev/samples/client_sheet';
-import {formatCount} from '../../src/screens/data/count_text';
+import {formatCount} from '../../src/locales/formatters';
 import {openCsvImport, pickCsvFile} from '../support/csv';
 import {getRow, pressRow} from '../support/rows';
 import {pauseService, setDiskFull} from '../support/service_faults';

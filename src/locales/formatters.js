@@ -95,3 +95,17 @@ export function formatSignedMinutes(t, minutes, fractionDigits = 0) {
 export function formatStrength(t, {isStrong, strengthPercent}) {
   return `${t(isStrong ? 'terms.strong' : 'terms.weak')} ${strengthPercent}%`;
 }
+
+/** Formats `count` with digit grouping, which is the same in both languages. */
+export function formatInteger(count) {
+  return count.toLocaleString('en');
+}
+
+/** Translates the plural `key`, whose text shows `count` as `{{number}}`. */
+export function formatCount(t, key, count) {
+  return t(key, {count, number: formatInteger(count)});
+}
+
+export function formatPercent(percent) {
+  return `${percent.toFixed(1)}%`;
+}

@@ -1,10 +1,6 @@
 // Turns the facts of a reading into text. `t` is the i18next translator.
-import {getElement, getPolarity} from '../bazi/elements';
-import {formatStrength} from '../locales/formatters';
-
-export function formatPercent(percent) {
-  return `${percent.toFixed(1)}%`;
-}
+import {formatPercent, formatStrength} from '../locales/formatters';
+import {formatPolarityAndElement} from './trace/phrases';
 
 /** Returns the name of a board cell, such as 月柱の蔵干. */
 export function describeCell(t, {position, part}) {
@@ -61,10 +57,7 @@ const FACT_DESCRIBERS = {
   dayMaster: (t, {stem, cells}) => ({
     label: describeCell(t, cells[0]),
     characters: stem,
-    value: t('basis.stemNature', {
-      polarity: t(`terms.polarity.${getPolarity(stem)}`),
-      element: t(`terms.element.${getElement(stem)}`),
-    }),
+    value: formatPolarityAndElement(t, stem),
     termId: `stem.${stem}`,
   }),
   tenGod: (t, {value, stem, cells}) =>

@@ -9,7 +9,7 @@ const Presentation = types
     },
   }))
   .actions(self => ({
-    start(clientId) {
+    startPresentation(clientId) {
       const workspace = getRoot(self).workspaces.get(clientId);
       if (workspace.activeTabId === 'notes') {
         workspace.selectTab('board');
@@ -17,7 +17,7 @@ const Presentation = types
       self.clientId = clientId;
     },
 
-    end() {
+    endPresentation() {
       self.clientId = null;
     },
   }));

@@ -29,7 +29,7 @@ export default function Button({
       disabled={disabled || isBusy}
       style={[styles.button, {backgroundColor: colors[background]}, style]}
       {...touchableProps}>
-      {isBusy && <ActivityIndicator color={colors[content]} />}
+      {isBusy && <ActivityIndicator aria-hidden color={colors[content]} />}
       {icon && !isBusy && <Icon name={icon} color={content} />}
       <AppText
         variant="large"

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {formatInteger} from '../../locales/formatters';
 import {SPACING} from '../../theme/metrics';
 import Touchable from '../controls/touchable';
 import Icon from '../icon';
@@ -21,7 +22,7 @@ export function FieldError({error, maxLength}) {
         color="danger"
         style={styles.value}>
         {t(`validation.${error.message}`, {
-          maxLength: maxLength?.toLocaleString('en'),
+          maxLength: maxLength && formatInteger(maxLength),
         })}
       </AppText>
     </Row>

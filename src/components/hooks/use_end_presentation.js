@@ -15,7 +15,7 @@ export default function useEndPresentation() {
       cancelLabel: t('common.cancel'),
     });
     if (isConfirmed) {
-      presentation.end();
+      presentation.endPresentation();
     }
   };
 }

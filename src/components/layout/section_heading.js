@@ -1,3 +1,4 @@
+import {StyleSheet} from 'react-native';
 import AppText from '../text/app_text';
 import Row from './row';
 
@@ -5,11 +6,11 @@ import Row from './row';
 export default function SectionHeading({title, note, children}) {
   return (
     <Row justify="space-between" gap="xs" canWrap>
-      <AppText variant="heading" role="heading">
+      <AppText variant="heading" role="heading" style={styles.text}>
         {title}
       </AppText>
       {note && (
-        <AppText variant="caption" color="textSecondary">
+        <AppText variant="caption" color="textSecondary" style={styles.text}>
           {note}
         </AppText>
       )}
@@ -17,3 +18,5 @@ export default function SectionHeading({title, note, children}) {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({text: {flexShrink: 1}});

@@ -6,7 +6,6 @@ export default {
   item: '{{label}} – {{value}}',
   itemWithCharacters: '{{label}} – {{characters}} ({{value}})',
   captionedValue: '{{caption}} · {{value}}',
-  stemNature: '{{polarity}} {{element}}',
   comparison: '{{first}} to {{second}}',
   yearPair: '{{firstYear}} and {{secondYear}}',
   unknown: 'Unknown',

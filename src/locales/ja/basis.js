@@ -6,7 +6,6 @@ export default {
   item: '{{label}} {{value}}',
   itemWithCharacters: '{{label}} {{characters}}（{{value}}）',
   captionedValue: '{{value}}',
-  stemNature: '{{polarity}}の{{element}}',
   comparison: '{{first}} 対 {{second}}',
   yearPair: '{{firstYear}}年・{{secondYear}}年',
   unknown: '不明',

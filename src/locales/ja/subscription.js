@@ -48,7 +48,7 @@ export default {
     free: {
       title: '無料プラン',
       description:
-        '顧客は{{limit}}人まで登録できます。保存済みの記録は、すべて閲覧・編集できます。',
+        '顧客は{{limit}}名まで登録できます。保存済みの記録は、すべて閲覧・編集できます。',
     },
     pro: {
       title: 'よはしら Pro',
@@ -63,7 +63,7 @@ export default {
   groups: {
     clients: {
       title: '顧客を無制限に',
-      description: '無料プランは{{limit}}人まで',
+      description: '無料プランは{{limit}}名まで',
     },
     readings: {
       title: 'すべての鑑定',
@@ -86,7 +86,7 @@ export default {
     unlimitedClients: {
       title: '顧客を何人でも',
       description:
-        '無料プランで登録できる顧客は{{limit}}人までです。Proなら上限はありません。',
+        '無料プランで登録できる顧客は{{limit}}名までです。Proなら上限はありません。',
     },
     topics: {
       title: '12のテーマを読む',

@@ -10,8 +10,6 @@ import {
   formatPolarityAndElement,
 } from '../trace/phrases';
 
-const WORD_JOINER = '\u2060';
-
 /** Formats a term in Japanese, followed by its translation when that differs. */
 function formatTermChoice(t, termKey) {
   const japaneseName = t(termKey, {lng: 'ja'});
@@ -26,21 +24,14 @@ function formatCharacterChoice(t, characters) {
   return `${characters} ${joinParts(t, names)}`;
 }
 
-/** Returns `characters` with no line-break opportunity between them. */
-function formatUnbreakable(characters) {
-  return Array.from(characters).join(WORD_JOINER);
-}
-
 function formatCyclePillar(cycleIndex) {
   const {stem, branch} = getCyclePillar(cycleIndex);
-  return formatUnbreakable(stem + branch);
+  return stem + branch;
 }
 
 function formatRelationPairs(t, relationType) {
   return t(`drill.relationRule.${relationType}`, {
-    pairs: RELATION_PAIRS[relationType]
-      .map(formatUnbreakable)
-      .join(t('trace.listSeparator')),
+    pairs: RELATION_PAIRS[relationType].join(t('trace.listSeparator')),
   });
 }
 

@@ -6,8 +6,8 @@ import FeatureRow from '../../components/cells/feature_row';
 import {rowStyles} from '../../components/cells/row_styles';
 import {CardList} from '../../components/layout/card';
 import AppText from '../../components/text/app_text';
+import {formatInteger} from '../../locales/formatters';
 import {formatBackupTime} from './backup_text';
-import {formatInteger} from './count_text';
 
 function HeaderRow() {
   const {t} = useTranslation();

@@ -33,7 +33,7 @@ export default observer(function WorkspaceMenu({client}) {
       id: 'startPresentation',
       title: t('presentation.start'),
       icon: 'presentation',
-      onPress: () => presentation.start(client.id),
+      onPress: () => presentation.startPresentation(client.id),
     },
     {
       id: 'report',

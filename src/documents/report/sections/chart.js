@@ -2,8 +2,11 @@ import {DISPLAY_POSITIONS} from '../../../bazi/cycle';
 import {ELEMENTS, getElement} from '../../../bazi/elements';
 import {getElementPercent, isNearBalanced} from '../../../bazi/strength';
 import {getElementGroup} from '../../../bazi/ten_gods';
-import {formatStrength, joinParts} from '../../../locales/formatters';
-import {formatPercent} from '../../../readings/basis';
+import {
+  formatPercent,
+  formatStrength,
+  joinParts,
+} from '../../../locales/formatters';
 import {describeBoundaryNotices} from '../../../readings/chart_conditions';
 import {formatNamedCharacter} from '../../../readings/chart_pair';
 import {describeStemRole} from '../../../readings/stem_role';

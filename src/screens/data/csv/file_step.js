@@ -4,7 +4,7 @@ import FeatureRow from '../../../components/cells/feature_row';
 import useChangeAnnouncement from '../../../components/hooks/use_change_announcement';
 import {CardList} from '../../../components/layout/card';
 import {MAX_FILE_MEGABYTES, MAX_ROW_COUNT} from '../../../documents/csv/table';
-import {formatInteger} from '../count_text';
+import {formatInteger} from '../../../locales/formatters';
 import MessagePage from '../message_page';
 import StepFooter from './step_footer';
 

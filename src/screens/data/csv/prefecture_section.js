@@ -2,9 +2,8 @@ import {useTranslation} from 'react-i18next';
 import OptionField from '../../../components/forms/option_field';
 import {CardList} from '../../../components/layout/card';
 import Section from '../../../components/layout/section';
-import {formatPlaceName} from '../../../locales/formatters';
+import {formatCount, formatPlaceName} from '../../../locales/formatters';
 import {listPrefectures} from '../../../utils/places';
-import {formatCount} from '../count_text';
 
 /** Chooses the prefecture of the `rowCount` rows that name none. */
 export default function PrefectureSection({rowCount, onChange}) {

@@ -6,6 +6,7 @@ import AppText from '../../../components/text/app_text';
 import Badge from '../../../components/text/badge';
 import {
   formatBirthDateTime,
+  formatInteger,
   formatPlaceName,
   joinParts,
 } from '../../../locales/formatters';
@@ -22,7 +23,7 @@ function CellError({error: {field, messageKey, value, maxLength}}) {
         })}
       </AppText>
       <AppText variant="footnote" color="danger">
-        {t(messageKey, {maxLength: maxLength?.toLocaleString('en')})}
+        {t(messageKey, {maxLength: maxLength && formatInteger(maxLength)})}
       </AppText>
     </View>
   );

@@ -5,7 +5,7 @@ import LinkRow from '../../../components/cells/link_row';
 import {CardList} from '../../../components/layout/card';
 import ScrollPage from '../../../components/layout/scroll_page';
 import Banner from '../../../components/status/banner';
-import {formatCount} from '../count_text';
+import {formatCount} from '../../../locales/formatters';
 import {shortenCell} from './cell_text';
 import ColumnSection from './column_section';
 import PrefectureSection from './prefecture_section';

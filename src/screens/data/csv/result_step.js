@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
+import {formatCount} from '../../../locales/formatters';
 import CompletionPage from '../completion_page';
-import {formatCount} from '../count_text';
 import RowSummary from './row_summary';
 
 export default function ResultStep({importer: {addedCount, preview}}) {

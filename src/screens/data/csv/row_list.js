@@ -5,9 +5,8 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import ListPage from '../../../components/layout/list_page';
 import AppText from '../../../components/text/app_text';
-import {joinParts} from '../../../locales/formatters';
+import {formatCount, joinParts} from '../../../locales/formatters';
 import {SPACING} from '../../../theme/metrics';
-import {formatCount} from '../count_text';
 import PreviewRow from './preview_row';
 
 /** Lists the rows of `rowGroup`, a key of the preview of `importer`. */

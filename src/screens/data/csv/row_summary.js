@@ -7,7 +7,7 @@ import Icon from '../../../components/icon';
 import {CardList} from '../../../components/layout/card';
 import Banner from '../../../components/status/banner';
 import AppText from '../../../components/text/app_text';
-import {formatCount, formatInteger} from '../count_text';
+import {formatCount, formatInteger} from '../../../locales/formatters';
 
 const GROUP_ICONS = {
   new: {name: 'checkCircle', color: 'accent'},

@@ -9,7 +9,7 @@ import Row from '../../../components/layout/row';
 import AppText from '../../../components/text/app_text';
 import Badge from '../../../components/text/badge';
 import {useColors} from '../../../components/themed_styles';
-import {formatStrength} from '../../../locales/formatters';
+import {formatPercent, formatStrength} from '../../../locales/formatters';
 import {MIN_TARGET_SIZE, SPACING} from '../../../theme/metrics';
 
 export default function StrengthCard({chart}) {
@@ -65,10 +65,9 @@ export default function StrengthCard({chart}) {
             termId={`element.${element}`}
             style={styles.share}>
             <ElementLabel element={element} variant="footnote" />
-            <AppText
-              variant="footnote"
-              color="textSecondary"
-              isCompact>{`${getElementPercent(chart, element).toFixed(1)}%`}</AppText>
+            <AppText variant="footnote" color="textSecondary" isCompact>
+              {formatPercent(getElementPercent(chart, element))}
+            </AppText>
           </TermButton>
         ))}
       </Row>

@@ -6,7 +6,7 @@ import Card from '../../../components/layout/card';
 import Row from '../../../components/layout/row';
 import Banner from '../../../components/status/banner';
 import AppText from '../../../components/text/app_text';
-import {formatDate} from '../../../locales/formatters';
+import {formatDate, formatInteger} from '../../../locales/formatters';
 import {MAX_NOTE_LENGTH} from '../../../storage/schemas/note';
 import {countCharacters} from '../../../utils/text';
 
@@ -38,8 +38,8 @@ function TooLongBanner({text}) {
       tone="error"
       message={t('notes.tooLong', {
         count: excessLength,
-        excessLength: excessLength.toLocaleString('en'),
-        maxLength: MAX_NOTE_LENGTH.toLocaleString('en'),
+        excessLength: formatInteger(excessLength),
+        maxLength: formatInteger(MAX_NOTE_LENGTH),
       })}
     />
   );
