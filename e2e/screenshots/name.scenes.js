@@ -50,3 +50,12 @@ test('locked name', async ({app, captureScreen}) => {
   await app.openClient('沢田', 'name');
   await captureScreen('name_locked');
 });
+
+test('name with nothing to count', async ({app, captureScreen}) => {
+  await app.launch({billing: 'pro'});
+  await app.pressButton('clients.add');
+  await app.fillClientEditor({...CLIENT, givenName: '\uFE00'});
+  await app.pressButton('common.save');
+  await app.selectTab('workspace.tabs.name');
+  await captureScreen('name_uncountable');
+});

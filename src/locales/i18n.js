@@ -1,4 +1,3 @@
-import {memoize} from 'es-toolkit/function/memoize';
 import {createInstance} from 'i18next';
 import en from './en';
 import ja from './ja';
