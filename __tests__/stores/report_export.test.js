@@ -1,6 +1,6 @@
 import i18n from '../../src/locales/i18n';
-import {classifyReportError} from '../../src/stores/models/Report';
 import {PaidFeatureError} from '../../src/stores/paid_features';
+import {classifyReportError} from '../../src/stores/report_errors';
 import {buildClient, buildId, buildNote} from '../support/builders';
 import {getSharedFile} from '../support/file_services';
 import {readSharedText} from '../support/report_builder';

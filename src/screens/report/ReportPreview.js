@@ -10,7 +10,7 @@ import PaidFeature from '../../components/subscription/paid_feature';
 import AppText from '../../components/text/app_text';
 import Badge from '../../components/text/badge';
 import {createThemedStyles, useColors} from '../../components/themed_styles';
-import {classifyReportError} from '../../stores/models/Report';
+import {classifyReportError} from '../../stores/report_errors';
 import {SPACING} from '../../theme/metrics';
 import ExportBar from './export_bar';
 import withWorkspace from './with_workspace';

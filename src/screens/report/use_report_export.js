@@ -3,7 +3,7 @@ import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useServices} from '../../components/app_context';
 import useExportDestination from '../../components/hooks/use_export_destination';
-import {classifyReportError} from '../../stores/models/Report';
+import {classifyReportError} from '../../stores/report_errors';
 
 /** Returns `exportReport(format)`, the `activeFormat` being exported, and the last `failure`. */
 export default function useReportExport(report) {

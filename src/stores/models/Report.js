@@ -1,6 +1,5 @@
 import {keyBy} from 'es-toolkit/array/keyBy';
 import {xor} from 'es-toolkit/array/xor';
-import {TimeoutError} from 'es-toolkit/error/TimeoutError';
 import {flow, getEnv, getParent, getRoot, types} from 'mobx-state-tree';
 import {renderReportHtml} from '../../documents/report/html';
 import {REPORT_SECTIONS, buildReport} from '../../documents/report/model';
@@ -10,27 +9,13 @@ import {analyzeName} from '../../name_analysis/analysis';
 import {TOPIC_IDS} from '../../readings/topics';
 import {buildFileName} from '../../utils/file_names';
 import {BYTE_ORDER_MARK} from '../../utils/file_signatures';
+import {UnreadableLogoError} from '../report_errors';
 import ReportWording from './ReportWording';
 
 const EXPORT_FORMATS = {
   pdf: {extension: 'pdf', mimeType: 'application/pdf'},
   text: {extension: 'txt', mimeType: 'text/plain'},
 };
-
-class UnreadableLogoError extends Error {
-  constructor() {
-    super('the file at logoPath is absent, or not a PNG or JPEG');
-    this.name = 'UnreadableLogoError';
-  }
-}
-
-/** Returns 'timedOut', 'logoUnreadable' or 'failed' for an `error` of an export or preview. */
-export function classifyReportError(error) {
-  if (error instanceof TimeoutError) {
-    return 'timedOut';
-  }
-  return error instanceof UnreadableLogoError ? 'logoUnreadable' : 'failed';
-}
 
 /** One client's report: the chosen sections, and the way to a file. */
 const Report = types
