@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import {
   enterText,
   launchApp,
@@ -44,6 +44,26 @@ it('shows the excerpt of a matching note', async () => {
   expect(screen.getByTestId('client-row')).toHaveTextContent(
     /カフェを開きたい。/,
   );
+});
+
+describe('a swiped row', () => {
+  beforeEach(async () => {
+    await launchApp({records});
+    fireEvent(
+      screen.getByRole('button', {name: /髙橋/}),
+      'swipeableOpenStartDrag',
+    );
+  });
+
+  it('shows its actions', () => {
+    expect(screen.getByRole('button', {name: 'Delete'})).toBeOnTheScreen();
+  });
+
+  it('closes when a search that matches it is typed', async () => {
+    await enterText('Search names, dates and notes', '髙橋');
+
+    expect(screen.queryByRole('button', {name: 'Delete'})).toBeNull();
+  });
 });
 
 it.each([

@@ -70,7 +70,7 @@ export default observer(function ClientRow({
   onDelete,
 }) {
   const {t} = useTranslation();
-  const {calendar} = useStore();
+  const {calendar, clientSearch} = useStore();
   const lastReadingDate =
     client.lastReadingAt &&
     formatRecentDate(t, client.lastReadingAt.slice(0, 10), calendar.today);
@@ -86,7 +86,7 @@ export default observer(function ClientRow({
   return (
     <EditableRow
       testID="client-row"
-      recordId={client.id}
+      resetKey={`${client.id}/${clientSearch.foldedQuery}`}
       canSwipe
       label={joinParts(t, [
         formatFullName(client),

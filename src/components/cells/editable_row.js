@@ -11,16 +11,15 @@ import {createThemedStyles} from '../themed_styles';
 
 const ACTION_WIDTH = 72;
 
-function SwipeActions({recordId, actions, children}) {
+function SwipeActions({resetKey, actions, children}) {
   const styles = useStyles();
   const swipeableRef = useRef(null);
   const [isRevealed, setIsRevealed] = useState(false);
 
-  // The list recycles rows, and the next record must start closed.
   useEffect(() => {
     swipeableRef.current.reset();
     setIsRevealed(false);
-  }, [recordId]);
+  }, [resetKey]);
 
   const renderAction = action => (
     <Touchable
@@ -57,9 +56,10 @@ function SwipeActions({recordId, actions, children}) {
 /**
  * A pressable list row whose record can be edited or deleted from a long-press menu, and with
  * `canSwipe` also by swiping. Leave `canSwipe` off inside the pager, which owns that gesture.
+ * A swiped row closes when `resetKey` changes. Lists recycle rows, so it includes the record's id.
  */
 export default function EditableRow({
-  recordId,
+  resetKey,
   canSwipe = false,
   onEdit,
   onDelete,
@@ -79,7 +79,7 @@ export default function EditableRow({
   ];
   const row = <ContextMenu actions={actions} {...menuProps} />;
   return canSwipe ? (
-    <SwipeActions recordId={recordId} actions={actions}>
+    <SwipeActions resetKey={resetKey} actions={actions}>
       {row}
     </SwipeActions>
   ) : (
