@@ -46,7 +46,7 @@ export default {
       },
       optional: {
         title: 'あれば取り込む列',
-        description: 'ふりがな・出生時刻・出生地・メモ',
+        description: 'よみ・出生時刻・出生地・メモ',
       },
       file: {
         title: 'Excel・Numbers・スプレッドシート',

@@ -20,7 +20,7 @@ export default {
       action: 'お相手を選ぶ',
     },
     missingStrokes: {
-      message: '画数の分からない文字があります。',
+      message: '画数のわからない文字があります。',
       action: '画数を入力',
     },
     noNotes: {message: 'メモはまだありません。', action: 'メモを書く'},
