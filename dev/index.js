@@ -1,4 +1,4 @@
-// The browser preview. README.md lists its URL parameters.
+// The browser preview. docs/architecture.md lists its URL parameters.
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import {noop} from 'es-toolkit/function/noop';
 import {AppRegistry} from 'react-native';

@@ -156,7 +156,7 @@ const Root = types
     };
   });
 
-/** Creates the store tree. docs/architecture.md lists the `services`. */
+/** Creates the store tree. index.js lists the `services`. */
 export function createRootStore(services) {
   return Root.create(
     {},
