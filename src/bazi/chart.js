@@ -28,7 +28,7 @@ function buildNatalPillar(position, {stem, branch}, context) {
     stemTenGod: position === 'day' ? null : getTenGod(dayMaster, stem),
     branchTenGod: getTenGod(dayMaster, activeHiddenStem),
     lifeStage: getLifeStage(dayMaster, branch),
-    isVoid: voidBranches.includes(branch),
+    isVoid: branch === voidBranches[0] || branch === voidBranches[1],
   };
 }
 

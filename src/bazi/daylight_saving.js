@@ -15,15 +15,16 @@ const CLOCK_RANGES = DAYLIGHT_SAVING_PERIODS.map(({startDate, endDate}) => ({
   start: toWallTime(startDate, '00:00'),
   end: toWallTime(endDate, '01:00'),
 }));
+const LAST_RANGE_END = CLOCK_RANGES[CLOCK_RANGES.length - 1].end;
 
 /**
  * Classifies `clockTime`, a wall time read from a clock in Japan, as 'standard',
  * 'daylightSaving', 'skippedHour' or 'repeatedHour'. The last two count as UTC+9.
  */
 export function classifyClockTime(clockTime) {
-  const range = CLOCK_RANGES.find(
-    ({start, end}) => clockTime >= start && clockTime < end,
-  );
+  const range =
+    clockTime < LAST_RANGE_END &&
+    CLOCK_RANGES.find(({start, end}) => clockTime >= start && clockTime < end);
   if (!range) {
     return 'standard';
   }

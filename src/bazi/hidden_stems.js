@@ -83,7 +83,9 @@ export function countTermDays(birthInstantUtc, termEntry, hiddenStemTable) {
 
 /** Returns the stem of `hiddenStems` that governs day `termDayCount`. The main stem has no end. */
 export function selectActiveHiddenStem(hiddenStems, termDayCount) {
-  return hiddenStems.find(
-    part => part.role === 'main' || termDayCount <= part.lastDay,
-  ).stem;
+  let index = hiddenStems.length - 1;
+  while (termDayCount < hiddenStems[index].firstDay) {
+    index--;
+  }
+  return hiddenStems[index].stem;
 }

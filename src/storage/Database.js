@@ -13,7 +13,7 @@ import RecordDecoder, {TOMBSTONE} from './RecordDecoder';
 
 // Sized so that one batch of background work takes less than a frame.
 const SCAN_KEYS_PER_READ = 250;
-const SCAN_CHARACTERS_PER_BATCH = 16000;
+const SCAN_CHARACTERS_PER_BATCH = 8000;
 
 /**
  * Reads and writes typed records, one key each. Every storage call goes through one queue, so

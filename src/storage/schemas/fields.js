@@ -4,6 +4,7 @@ import * as v from 'valibot';
 import {isCalendarDate, isSupportedDate} from '../../utils/dates';
 import {isBlank, isWithinLength} from '../../utils/text';
 
+const UUID_PATTERN = /^[\da-fA-F]{8}(?:-[\da-fA-F]{4}){3}-[\da-fA-F]{12}$/;
 const TIMESTAMP_LENGTH = 'YYYY-MM-DDTHH:mm:ss.sssZ'.length;
 // Matches the days 1 to 28, which every month has.
 const COMMON_TIMESTAMP_PATTERN =
@@ -18,9 +19,14 @@ function isTimestamp(text) {
   );
 }
 
-export const UuidSchema = v.pipe(v.string(), v.uuid());
+/** One check rather than a pipe of two, which takes several times longer on Hermes. */
+function createStringSchema(isValid) {
+  return v.custom(value => typeof value === 'string' && isValid(value));
+}
 
-export const TimestampSchema = v.pipe(v.string(), v.check(isTimestamp));
+export const UuidSchema = createStringSchema(text => UUID_PATTERN.test(text));
+
+export const TimestampSchema = createStringSchema(isTimestamp);
 
 export const DateSchema = v.config(
   v.pipe(
