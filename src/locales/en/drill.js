@@ -44,7 +44,7 @@ export default {
     },
   },
   hiddenStem: {
-    prompt: 'Which hidden stem is active on day {{dayCount}} of the term?',
+    prompt: 'Which hidden stem is active on term day {{dayCount}}?',
     explanation: {
       multiple:
         '{{branch}} holds {{ranges}}. So day {{dayCount}} selects {{stem}}.',

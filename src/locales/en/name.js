@@ -35,7 +35,7 @@ export default {
     enterStrokes: 'Enter strokes for {{char}}',
   },
   uncountable: {
-    title: 'Nothing to count',
+    title: 'The name is incomplete',
     message:
       'The family name and the given name each need at least one character.',
   },

@@ -44,7 +44,7 @@ export default {
     },
   },
   hiddenStem: {
-    prompt: '節入りから{{dayCount}}日目の蔵干は？',
+    prompt: '節入り後{{dayCount}}日目の蔵干は？',
     explanation: {
       multiple:
         '{{branch}}の蔵干は、{{ranges}}です。{{dayCount}}日目は{{stem}}を用います。',

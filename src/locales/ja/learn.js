@@ -1,7 +1,7 @@
 export default {
   title: '学ぶ',
   search: '用語・よみ・別名を検索',
-  helpDescription: '命式を出す手順と、もとになる表',
+  helpDescription: '命式の出し方と、もとになる表',
   glossary: '用語集',
   termCount: '{{count}}語',
   termHint: '用語の解説を開きます',

@@ -27,14 +27,14 @@ export default {
     reset: '元に戻す',
   },
   missing: {
-    title: '画数のわからない文字があります',
+    title: '画数が不明な文字があります',
     message:
       '「?」の文字は辞書にありません。すべての画数が決まると、鑑定結果を表示します。',
     acceptOffers: '慣用の画数を使う',
     enterStrokes: '「{{char}}」の画数を入力',
   },
   uncountable: {
-    title: '数えられる文字がありません',
+    title: '姓と名がそろっていません',
     message: '姓と名に、それぞれ一文字以上を入力してください。',
   },
   gridsTitle: '五格',
