@@ -143,7 +143,7 @@ export default {
     counting:
       'Stroke counts come from KANJIDIC. A character is counted as written, in the old or new form that you choose, and radicals are not restored to their full forms. You can correct any count by hand.',
     grids:
-      'The five grids follow the Kumazaki method. A one-character family or given name gains one stroke, except in the total. Above {{maxNumber}}, a number has {{wrapStep}} taken off.',
+      'The five grids follow the Kumasaki method. A one-character family or given name gains one stroke, except in the total. Above {{maxNumber}}, a number has {{wrapStep}} taken off.',
     unlisted:
       'A character that the dictionary lacks shows “?” until it has a count. For kana, 髙 and 𠮷, the customary count is offered. 々 takes the count of the character before it.',
     corrections:

@@ -28,7 +28,7 @@ export default {
     reset: 'Reset',
   },
   missing: {
-    title: 'Some strokes need a count',
+    title: 'Stroke counts are missing',
     message:
       'Characters marked "?" are not in the dictionary. The results appear once every character has a count.',
     acceptOffers: 'Use customary counts',
