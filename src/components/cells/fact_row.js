@@ -42,6 +42,6 @@ export default function FactRow({label, termId, detail, children}) {
 }
 
 const styles = StyleSheet.create({
-  label: {maxWidth: '45%'},
+  label: {maxWidth: '50%'},
   target: {minWidth: MIN_TARGET_SIZE},
 });

@@ -6,7 +6,7 @@ export default {
   item: '{{label}} – {{value}}',
   itemWithCharacters: '{{label}} – {{characters}} ({{value}})',
   captionedValue: '{{caption}} · {{value}}',
-  comparison: '{{first}} to {{second}}',
+  comparison: '{{first}} vs {{second}}',
   yearPair: '{{firstYear}} and {{secondYear}}',
   unknown: 'Unknown',
   noRelation: 'No clash or combination',
@@ -33,7 +33,7 @@ export default {
     heaviestGroup: 'Heaviest group',
     heaviestElement: 'Heaviest element',
     lightestElement: 'Lightest element',
-    groupBalance: 'Companion and Output to Officer and Resource',
+    groupBalance: 'Companion and Output vs Officer and Resource',
     branchRelation: {
       month: 'Month branch relation',
       day: 'Day branch relation',

@@ -33,7 +33,7 @@ export default {
     editorTitle: 'メッセージ',
     empty: 'ひとこと添えられます',
     included: 'この鑑定書に載ります',
-    placeholder: '本日はお越しいただき、ありがとうございました。',
+    placeholder: '例：本日はお越しいただき、ありがとうございました。',
     hint: 'この方の鑑定書だけに載ります。空欄で保存すると、メッセージは載りません。',
   },
   topics: {

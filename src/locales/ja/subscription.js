@@ -3,7 +3,7 @@ export default {
   upgrade: 'アップグレード',
   lockedTab: '{{name}}、ロック中',
   checking: '購入状況を確認しています…',
-  checkFailed: '購入状況を確認できませんでした',
+  checkFailed: '購入状況を確認できません',
   restoring: '復元しています…',
   paywall: {
     tagline: '鑑定の仕事に必要なすべてを',
@@ -29,7 +29,7 @@ export default {
   outcomes: {
     pending:
       '承認またはお支払いを待っています。ストアで確定しだい、Proを使えるようになります。',
-    cancelled: 'キャンセルしました。料金はかかりません。',
+    cancelled: 'キャンセルしました。\n料金はかかりません。',
     restored: '購入を復元しました。',
     nothingToRestore:
       '復元できる購入がありません。購入したときのアカウントでストアにサインインしているか確かめてください。',
