@@ -52,7 +52,7 @@ export default {
       file: {
         title: 'Excel, Numbers or Google Sheets',
         description:
-          'Up to {{rowCount}} rows and {{megabytes}} MB. In Excel, “CSV UTF-8” keeps every kanji.',
+          'Up to {{rowCount}} rows and {{megabytes}} MB. In Excel, “CSV\u00A0UTF-\u20608” keeps every kanji.',
       },
     },
   },
@@ -60,7 +60,7 @@ export default {
     workbook: {
       title: 'This is not a CSV file',
       message:
-        'In Excel, choose Save As, then “CSV UTF-8”. In Numbers or Google Sheets, export or download the sheet as CSV.',
+        'In Excel, choose Save As, then “CSV\u00A0UTF-\u20608”. In Numbers or Google Sheets, export or download the sheet as CSV.',
     },
     tooLarge: {
       title: 'This file is too large',
@@ -136,7 +136,7 @@ export default {
   },
   cellErrors: {
     lostCharacters:
-      'A character was lost when the file was saved. Type it again and save as “CSV UTF-8”',
+      'A character was lost when the file was saved. Type it again and save as “CSV\u00A0UTF-\u20608”',
     convertedToDate:
       'The spreadsheet turned this address into a date. Format the cell as text and type it again',
     unsplittableName:

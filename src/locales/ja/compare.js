@@ -7,11 +7,11 @@ export default {
   },
   tooFewClients: {
     title: '比較には二人の登録が必要です',
-    message: '顧客を二人以上登録すると、命式を並べて見比べられます。',
+    message: '顧客を二人以上登録すると、\n命式を並べて見比べられます。',
   },
   unselected: {
     title: '比べる二人を選んでください',
-    message: '二つの命式を並べ、干合・支合・冲を線で結びます。',
+    message: '二つの命式を並べ、\n干合・支合・冲を線で結びます。',
   },
   boardsLabel: '{{first}}さんと{{second}}さんの命式を結ぶ線、{{count}}本',
   relationsTitle: '二人の命式の関係',

@@ -49,7 +49,7 @@ export default {
         description: 'よみ・出生時刻・出生地・メモ',
       },
       file: {
-        title: 'Excel・Numbers・スプレッドシート',
+        title: 'Excel・Numbersなどに対応',
         description:
           '{{rowCount}}行、{{megabytes}}MBまで。Excelでは「CSV UTF-8」で保存すると、異体字も残ります。',
       },
@@ -90,7 +90,7 @@ export default {
   groups: {
     new: {
       title: '新規',
-      description: '読み取った内容を見る',
+      description: '読み取った内容',
       explanation: '1行が顧客1名になります。氏名は、姓・名の順に読み取ります。',
     },
     duplicate: {
@@ -161,7 +161,8 @@ export default {
     cell: '{{field}}：{{value}}',
     emptyCell: '（空欄）',
     noName: '（氏名なし）',
-    unknownTime: '時刻不明',
+    // Word joiners (U+2060) keep this text on one line.
+    unknownTime: '時\u2060刻\u2060不\u2060明',
   },
   preview: {
     confirm: '{{number}}名を追加',
