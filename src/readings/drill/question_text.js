@@ -3,6 +3,7 @@ import {getElement} from '../../bazi/elements';
 import {getRelationTypes, RELATION_PAIRS} from '../../bazi/relations';
 import {deriveTenGod} from '../../bazi/ten_gods';
 import {joinParts} from '../../locales/formatters';
+import {joinCharacterGroups} from '../line_breaks';
 import {
   ELEMENT_LINKS,
   formatDayRanges,
@@ -165,5 +166,6 @@ const QUESTION_DESCRIBERS = {
 
 /** Returns `{prompt, formatChoice, explanation, termIds}` for `question`. */
 export function describeQuestion(t, question) {
-  return QUESTION_DESCRIBERS[question.kind](t, question);
+  const text = QUESTION_DESCRIBERS[question.kind](t, question);
+  return {...text, explanation: joinCharacterGroups(text.explanation)};
 }

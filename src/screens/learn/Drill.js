@@ -12,7 +12,6 @@ import LoadStatus from '../../components/status/load_status';
 import AppText from '../../components/text/app_text';
 import {describeQuestion} from '../../readings/drill/question_text';
 import {KINDS_BY_TOPIC} from '../../readings/drill/questions';
-import {joinCharacterGroups} from '../../readings/line_breaks';
 import DrillChoices from './drill_choices';
 import DrillQuestion from './drill_question';
 import DrillStats from './drill_stats';
@@ -67,8 +66,7 @@ const DrillPage = observer(function DrillPage({drill}) {
         <>
           <View>
             <AppText>
-              <AppText isBold>{verdict}</AppText>{' '}
-              {joinCharacterGroups(explanation)}
+              <AppText isBold>{verdict}</AppText> {explanation}
             </AppText>
             <StudyTerms termIds={termIds} />
           </View>
